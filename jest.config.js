@@ -1,0 +1,50 @@
+// Neither Kuwait's zone nor UTC, so that any use of the device's zone fails a test.
+process.env.TZ = 'America/New_York';
+
+const TRANSFORMED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@?expo',
+  '@sentry',
+  '@gorhom',
+  '@shopify/flash-list',
+  'standard-navigation',
+  'supercluster',
+  'kdbush',
+];
+
+// Tests of code that does not use React Native run once, in plain Node.
+const NODE_TEST_PATTERN = '/__tests__/(utils|locales|constants|config|dev|scripts|feed)/';
+
+const moduleNameMapper = {
+  '^@/(.*)$': '<rootDir>/$1',
+  '^lucide-react-native/icons/(.*)$':
+    '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1',
+};
+
+function createPhoneProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/__tests__/**/*.test.ts?(x)'],
+    testPathIgnorePatterns: [NODE_TEST_PATTERN],
+    setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/mock-native-modules.ts'],
+    transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`],
+    moduleNameMapper,
+  };
+}
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    createPhoneProject('ios'),
+    createPhoneProject('android'),
+    {
+      displayName: 'node',
+      testEnvironment: 'node',
+      testRegex: `${NODE_TEST_PATTERN}.*\\.test\\.ts$`,
+      transformIgnorePatterns: ['/node_modules/(?!expo/)'],
+      moduleNameMapper,
+    },
+  ],
+};
