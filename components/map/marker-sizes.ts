@@ -1,0 +1,5 @@
+export const PIN_DIAMETER = 34;
+export const SELECTED_PIN_DIAMETER = 46;
+
+/** The transparent border of a marker. It holds the shadow, and makes a pin a 44-point target. */
+export const PIN_CANVAS_MARGIN = 5;
