@@ -1,0 +1,63 @@
+// Sample data. The text is model-written and describes no real business.
+
+import type { SamplePlace } from '../types';
+
+export const MALLS_PLACES: SamplePlace[] = [
+  {
+    slug: 'the-avenues',
+    nameEn: 'The Avenues',
+    nameAr: 'الأفنيوز',
+    aliases: ['Avenues Mall', 'مجمع الأفنيوز'],
+    kind: 'mall',
+    descEn:
+      'Indoor streets long enough to count as a walk. Check the gate before you park, because the ends are far apart.',
+    descAr: 'شوارع مسقوفة طويلة تغنيك عن الممشى. تأكد من رقم البوابة قبل أن تصفط، فالمسافات بعيدة.',
+    categoryIds: [],
+    cuisineIds: [],
+    priceLevel: 2,
+    amenityIds: ['valet', 'prayer-room', 'parking', 'wheelchair', 'kids-area', 'wifi'],
+    smoking: 'none',
+    audiences: ['family', 'couple', 'friends'],
+    subjects: ['mall', 'interior', 'coffee'],
+    missingActions: ['menu', 'whatsapp'],
+    specialHours: ['ramadanEvening', 'eid'],
+    branches: [{ location: 'al-rai', schedule: 'mall' }],
+  },
+  {
+    slug: 'marsa-galleria',
+    nameEn: 'Marsa Galleria',
+    nameAr: 'مرسى غاليريا',
+    kind: 'mall',
+    descEn:
+      'Three bright floors in the middle of Salmiya, with the restaurants gathered around a skylit atrium.',
+    descAr: 'ثلاثة أدوار مضيئة في قلب السالمية، تجتمع مطاعمها حول بهو بسقف زجاجي.',
+    categoryIds: [],
+    cuisineIds: [],
+    priceLevel: 2,
+    amenityIds: ['valet', 'prayer-room', 'parking', 'wheelchair'],
+    smoking: 'none',
+    audiences: ['family', 'friends'],
+    subjects: ['mall', 'dessert', 'interior'],
+    missingActions: ['menu', 'whatsapp'],
+    specialHours: ['ramadanEvening'],
+    branches: [{ location: 'salmiya', schedule: 'mall' }],
+  },
+  {
+    slug: 'manara-walk',
+    nameEn: 'Manara Walk',
+    nameAr: 'ممشى المنارة',
+    kind: 'mall',
+    descEn: 'An open-air arcade with fountains for the children, busiest on cool weekend evenings.',
+    descAr: 'ممشى مفتوح فيه نوافير يحبها الأطفال، ويزدحم في أمسيات العطلة إذا زان الجو.',
+    categoryIds: [],
+    cuisineIds: [],
+    priceLevel: 2,
+    amenityIds: ['prayer-room', 'parking', 'wheelchair', 'kids-area', 'outdoor'],
+    smoking: 'outdoor',
+    audiences: ['family', 'friends'],
+    subjects: ['mall', 'ice-cream', 'juice'],
+    missingActions: ['menu', 'whatsapp'],
+    specialHours: ['ramadanEvening'],
+    branches: [{ location: 'fahaheel', schedule: 'mall' }],
+  },
+];
