@@ -10,7 +10,7 @@ import {
 } from './catalog-cache';
 
 const TEMPORARY_FILE_NAME = 'catalog.tmp';
-const CACHE_FILE_PATTERN = /^catalog-([\d.]+)(?:-r(\d+))?\.json$/;
+const CACHE_FILE_PATTERN = /^catalog-(.+?)(?:-r(\d+))?\.json$/;
 
 interface CacheFile {
   name: string;
