@@ -1,0 +1,88 @@
+import { appendValue, findKeysWithPrefix } from './collections';
+import { COST, keepLowestCost } from './costs';
+import { buildTypoIndex, findTypoMatches, getTypoAllowance, type TypoIndex } from './typos';
+import { isGenericWord, type Spelling } from './words';
+
+/** Shorter variant keys are shared by unrelated words. */
+const MIN_VARIANT_KEY_LENGTH = 3;
+const MIN_VARIANT_PREFIX_LENGTH = 4;
+
+export interface TermTable<Value> {
+  valuesByTerm: Map<string, Value[]>;
+  termsByVariantKey: Map<string, string[]>;
+}
+
+/** Terms that can be found exactly, by prefix, by variant spelling and with typos. */
+export interface Dictionary<Value> extends TermTable<Value> {
+  sortedTerms: string[];
+  sortedVariantKeys: string[];
+  typoIndex: TypoIndex;
+}
+
+/** The cost of each matching term. */
+export type TermCosts = Map<string, number>;
+
+export function createTermTable<Value>(): TermTable<Value> {
+  return { valuesByTerm: new Map(), termsByVariantKey: new Map() };
+}
+
+export function addTerm<Value>(table: TermTable<Value>, spelling: Spelling, value: Value): void {
+  if (!table.valuesByTerm.has(spelling.text)) {
+    appendValue(table.termsByVariantKey, spelling.variantKey, spelling.text);
+  }
+  appendValue(table.valuesByTerm, spelling.text, value);
+}
+
+export function buildDictionary<Value>(table: TermTable<Value>): Dictionary<Value> {
+  const sortedTerms = Array.from(table.valuesByTerm.keys()).sort();
+  return {
+    ...table,
+    sortedTerms,
+    sortedVariantKeys: Array.from(table.termsByVariantKey.keys()).sort(),
+    typoIndex: buildTypoIndex(sortedTerms),
+  };
+}
+
+/** Returns the term equal to `spelling` and the terms that start with it. */
+export function findLiteralTerms(dictionary: Dictionary<unknown>, { text }: Spelling): TermCosts {
+  const costs: TermCosts = new Map();
+  for (const term of findKeysWithPrefix(dictionary.sortedTerms, text)) {
+    costs.set(term, term === text ? COST.exact : COST.prefix);
+  }
+  return costs;
+}
+
+/** Returns the terms that `spelling` matches as a variant or with typos. */
+export function findSimilarTerms(
+  dictionary: Dictionary<unknown>,
+  { text, variantKey }: Spelling,
+  maxPrefixTypos: number,
+): TermCosts {
+  const allowance = getTypoAllowance(text.length);
+  if (allowance === 0) return new Map();
+
+  // A term of the dictionary is a complete word, so "cake" finds neither "bakery" nor "cafe".
+  const isKnownTerm = dictionary.valuesByTerm.has(text);
+  const costs = findTypoMatches(dictionary.typoIndex, text, {
+    wholeTerm: allowance,
+    prefix: isKnownTerm ? 0 : Math.min(allowance, maxPrefixTypos),
+  });
+  if (isKnownTerm) {
+    for (const term of costs.keys()) if (isGenericWord(term)) costs.delete(term);
+  }
+
+  for (const key of findVariantKeys(dictionary, variantKey)) {
+    const cost = key === variantKey ? COST.variant : COST.variantPrefix;
+    for (const term of dictionary.termsByVariantKey.get(key) ?? []) {
+      keepLowestCost(costs, term, cost);
+    }
+  }
+  return costs;
+}
+
+function findVariantKeys(dictionary: Dictionary<unknown>, variantKey: string): string[] {
+  if (variantKey.length >= MIN_VARIANT_PREFIX_LENGTH) {
+    return findKeysWithPrefix(dictionary.sortedVariantKeys, variantKey);
+  }
+  return variantKey.length >= MIN_VARIANT_KEY_LENGTH ? [variantKey] : [];
+}

@@ -1,0 +1,74 @@
+import { COST, keepLowestCost, PENALTY } from './costs';
+import { findLiteralTerms, findSimilarTerms, type Dictionary, type TermCosts } from './dictionary';
+import type { Query } from './query';
+import { findTransliterations } from './transliteration';
+import type { Entry, EntryCosts, SearchIndex } from './types';
+import { getTypoAllowance, MAX_TYPOS } from './typos';
+import { getJoinedSpellings, getWordSpellings, type Spelling, type Word } from './words';
+
+/** Adds the entries whose name is the query or starts with it, ignoring spaces. */
+export function addLiteralNameMatches(index: SearchIndex, query: Query, costs: EntryCosts): void {
+  addMatches(index.names, getJoinedSpellings(query.words), costs, findLiteralTerms);
+}
+
+/** Adds the entries whose name, ignoring spaces, matches the query as a variant or with typos. */
+export function addSimilarNameMatches(index: SearchIndex, query: Query, costs: EntryCosts): void {
+  // Optional words earn a prefix no typos, or "مطعم ابج" would match every "مطعم ا…".
+  const requiredText = query.requiredWords.map((word) => word.written.text).join('');
+  const maxPrefixTypos = getTypoAllowance(requiredText.length);
+  addMatches(index.names, getJoinedSpellings(query.words), costs, (dictionary, spelling) =>
+    findSimilarTerms(dictionary, spelling, maxPrefixTypos),
+  );
+}
+
+export function addTransliteratedMatches(
+  index: SearchIndex,
+  query: Query,
+  costs: EntryCosts,
+): void {
+  for (const entry of findTransliterations(index.transliterations, query.words)) {
+    keepLowestCost(costs, entry, COST.transliteration);
+  }
+}
+
+/** Returns the entries that have `word`, in any allowed spelling, in one of their names. */
+export function matchWord(index: SearchIndex, word: Word): EntryCosts {
+  const costs: EntryCosts = new Map();
+  const spellings = getWordSpellings(word);
+  addMatches(index.words, spellings, costs, findLiteralTerms);
+  addMatches(index.words, spellings, costs, (dictionary, spelling) =>
+    findSimilarTerms(dictionary, spelling, MAX_TYPOS),
+  );
+  // A whole name typed as one word, as in "pizzahut salmiya".
+  for (const entry of index.names.valuesByTerm.get(word.written.text) ?? []) {
+    costs.set(entry, COST.exact);
+  }
+  return costs;
+}
+
+/** Adds the entries that are in every item of `wordMatches`, at the cost of their worst word. */
+export function addAllWordMatches(wordMatches: EntryCosts[], costs: EntryCosts): void {
+  const [fewestMatches, ...otherMatches] = [...wordMatches].sort((a, b) => a.size - b.size);
+  fewestMatches?.forEach((firstCost, entry) => {
+    let cost = firstCost;
+    for (const matches of otherMatches) cost = Math.max(cost, matches.get(entry) ?? Infinity);
+    if (cost !== Infinity) keepLowestCost(costs, entry, cost + PENALTY.innerWords);
+  });
+}
+
+/** `spellings` holds the text as written, then optionally a form with words omitted. */
+function addMatches(
+  dictionary: Dictionary<Entry>,
+  spellings: Spelling[],
+  costs: EntryCosts,
+  findTerms: (dictionary: Dictionary<Entry>, spelling: Spelling) => TermCosts,
+): void {
+  spellings.forEach((spelling, spellingIndex) => {
+    const penalty = spellingIndex === 0 ? 0 : PENALTY.omittedWord;
+    findTerms(dictionary, spelling).forEach((cost, term) => {
+      for (const entry of dictionary.valuesByTerm.get(term) ?? []) {
+        keepLowestCost(costs, entry, cost + penalty);
+      }
+    });
+  });
+}

@@ -1,0 +1,71 @@
+import { isArabicText } from './normalize';
+
+/** Each key replaces the spellings in its value, which are separated by spaces. */
+type SpellingGroups = Record<string, string>;
+
+const LATIN_VARIANTS: SpellingGroups = {
+  i: 'e y ea ie ei ey ai ay',
+  u: 'o w ou ow',
+  k: 'c q g ck gh kh',
+  ks: 'x',
+  s: 'z',
+  si: 'ce ci cy',
+  c: 'ch sh tch tsh',
+  f: 'v ph',
+  b: 'p',
+  t: 'th',
+  d: 'dh',
+};
+
+const ARABIC_VARIANTS: SpellingGroups = {
+  '': 'ا و ي',
+  ج: 'غ ق ك تش',
+  س: 'ص ز ذ',
+  ت: 'ط ث',
+  ض: 'ظ',
+};
+
+/** Maps the letters of a variant key, in either script, to one set of consonants. */
+const CONSONANTS: SpellingGroups = {
+  '': 'a i u ع',
+  b: 'ب',
+  c: 'ش',
+  d: 'د ض',
+  f: 'ف',
+  h: 'ح ه',
+  k: 'j ج خ',
+  l: 'ل',
+  m: 'م',
+  n: 'ن',
+  r: 'ر',
+  s: 'س',
+  t: 'ت',
+};
+
+const REPEATED_LETTERS = /(\D)\1+/g;
+const SILENT_ENDING = /([aeiou])h$|ه$/;
+
+const replaceVariants = createReplacer({ ...LATIN_VARIANTS, ...ARABIC_VARIANTS });
+const replaceConsonants = createReplacer(CONSONANTS);
+
+function createReplacer(groups: SpellingGroups): (text: string) => string {
+  const replacements = new Map<string, string>();
+  for (const [replacement, spellings] of Object.entries(groups)) {
+    for (const spelling of spellings.split(' ')) replacements.set(spelling, replacement);
+  }
+  const longestFirst = Array.from(replacements.keys()).sort((a, b) => b.length - a.length);
+  const pattern = new RegExp(longestFirst.join('|'), 'g');
+  return (text) => text.replace(pattern, (spelling) => replacements.get(spelling) ?? spelling);
+}
+
+/** Spellings of one normalised word in one script share a key: برجر and برغر, karak and qarrak. */
+export function getVariantKey(word: string): string {
+  const key = replaceVariants(word.replace(SILENT_ENDING, '$1').replace(REPEATED_LETTERS, '$1'));
+  // In Arabic, equal letters that meet where a vowel was removed are separate consonants.
+  return isArabicText(word) ? key : key.replace(REPEATED_LETTERS, '$1');
+}
+
+/** A word and its transliteration share a key: texas and تكساس. */
+export function getConsonantKey(variantKey: string): string {
+  return replaceConsonants(variantKey);
+}
