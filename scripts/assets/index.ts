@@ -7,7 +7,7 @@ import {
   PIN_CANVAS_MARGIN,
   PIN_DIAMETER,
   SELECTED_PIN_DIAMETER,
-} from '@/components/map/marker-sizes';
+} from '@/components/map/marker-metrics';
 import { PLACE_KINDS } from '@/constants/catalog';
 
 import {

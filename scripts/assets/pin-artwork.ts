@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import { buildSync } from 'esbuild';
 
-import { PIN_CANVAS_MARGIN } from '@/components/map/marker-sizes';
+import { PIN_CANVAS_MARGIN } from '@/components/map/marker-metrics';
 import { OVERLAY_COLORS, PIN_COLORS } from '@/constants/design-tokens';
 import type { PlaceKind } from '@/types/catalog';
 
