@@ -34,6 +34,9 @@ export const MALL_LOCATIONS = {
   },
 } satisfies Record<string, BranchLocation>;
 
+/** The position of the only two branches outside a mall that share coordinates. */
+export const SHARED_BUILDING: Coordinates = { lat: 29.3301, lng: 47.9425 };
+
 const FLOORS: Named[] = [
   { nameEn: 'Ground floor', nameAr: 'الدور الأرضي' },
   { nameEn: 'First floor', nameAr: 'الدور الأول' },

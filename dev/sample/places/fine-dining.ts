@@ -1,4 +1,4 @@
-// Sample data. The text is model-written and describes no real business.
+// Sample data: the text is model-written, and every detail is invented.
 
 import type { SamplePlace } from '../types';
 
@@ -33,7 +33,7 @@ export const FINE_DINING_PLACES: SamplePlace[] = [
     nameAr: 'دانة وملح',
     kind: 'restaurant',
     descEn:
-      'Gulf fish treated with French patience, a few steps from the sand. Book the terrace for the hour before sunset.',
+      'Gulf fish treated with French technique, a few steps from the sand. Book the terrace for the hour before sunset.',
     descAr: 'سمك الخليج بأسلوب فرنسي متأنٍّ على بعد خطوات من الرمل. احجز في التراس قبل الغروب بساعة.',
     categoryIds: ['fine-dining'],
     cuisineIds: ['seafood'],

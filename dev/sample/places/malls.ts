@@ -1,4 +1,4 @@
-// Sample data. The text is model-written and describes no real business.
+// Sample data: the text is model-written, and every detail is invented.
 
 import type { SamplePlace } from '../types';
 
