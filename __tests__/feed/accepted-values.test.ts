@@ -141,6 +141,8 @@ describe('a place', () => {
     ['2026-12-01T21:00:00.000Z', '2026-12-02'],
     ['2026-12-01T00:30:00+04:00', '2026-11-30'],
     ['2026-12-01T23:30:00', '2026-12-01'],
+    ['2026-12-01 21:00:00Z', '2026-12-02'],
+    ['2026-12-01T21:00:00+0000', '2026-12-02'],
   ])('verifiedAt %s is the Kuwait date %s', (verifiedAt, expectedDate) => {
     expect(parsePlace({ verifiedAt }).verifiedAt).toBe(expectedDate);
   });

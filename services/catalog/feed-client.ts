@@ -46,7 +46,9 @@ async function fetchFeedFile<Content>(
     return parseContent(await fetchJson(url, controller.signal));
   } catch (error) {
     // Only the signal identifies a timeout: on Android, an aborted body resolves truncated.
-    const reason = controller.signal.aborted ? `timeout after ${REQUEST_TIMEOUT_MS} ms` : error;
+    const reason = controller.signal.aborted
+      ? `timeout after ${REQUEST_TIMEOUT_MS} ms`
+      : (error as Error).message;
     // Stops the download of a body that was rejected by its status or its Content-Length.
     controller.abort();
     throw new Error(`${fileName}: ${reason}`, { cause: error });

@@ -48,6 +48,11 @@ function toKuwaitDate(dateOrTimestamp: string): string {
   return kuwaitTimestamp.slice(0, 10);
 }
 
+/** Rewrites `2027-01-07 09:00:00+0300`, as databases export it, to `2027-01-07T09:00:00+03:00`. */
+function normalizeTimestamp(text: string): string {
+  return text.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2');
+}
+
 function replaceHour24({ day, open, close }: Hours): Hours {
   const normalizedClose = close === '24:00' ? '00:00' : close;
   return open === '24:00'
@@ -79,8 +84,8 @@ export const longitudeSchema = createRangeSchema(
 
 export const dateSchema = z.iso.date('must be a date, YYYY-MM-DD');
 const timestampSchema = z.iso.datetime({ offset: true, local: true });
-export const dateOrTimestampSchema = z
-  .string()
+export const dateOrTimestampSchema = textSchema
+  .overwrite(normalizeTimestamp)
   .refine(
     (text) => dateSchema.safeParse(text).success || timestampSchema.safeParse(text).success,
     'must be an ISO 8601 date or timestamp',
