@@ -2,16 +2,16 @@
 export const COST = {
   exact: 0,
   prefix: 10,
-  variant: 30,
-  oneTypo: 30,
-  variantPrefix: 40,
-  oneTypoPrefix: 40,
-  twoTypos: 50,
-  twoTyposPrefix: 60,
-  transliteration: 70,
+  variant: 40,
+  oneTypo: 42,
+  variantPrefix: 50,
+  oneTypoPrefix: 52,
+  twoTypos: 60,
+  twoTyposPrefix: 70,
+  transliteration: 80,
 } as const;
 
-/** Added to a cost. No sum of them ranks an exact or prefix match after a variant or a typo. */
+/** Added to a cost, to order the matches of one type. */
 export const PENALTY = {
   /** The match ignores an article or a generic word of the query. */
   omittedWord: 1,
@@ -19,6 +19,8 @@ export const PENALTY = {
   innerWords: 12,
   /** The place matches through a dish, a tag, a district or a mall. */
   attribute: 4,
+  /** The place is suggested for a dish, after the names that have the query as a word. */
+  dish: 13,
 } as const;
 
 export function isLiteralCost(cost: number): boolean {

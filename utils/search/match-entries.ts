@@ -1,4 +1,4 @@
-import { COST, keepLowestCost, PENALTY } from './costs';
+import { COST, isLiteralCost, keepLowestCost, PENALTY } from './costs';
 import { findLiteralTerms, findSimilarTerms, type Dictionary, type TermCosts } from './dictionary';
 import type { Query } from './query';
 import { findTransliterations } from './transliteration';
@@ -15,10 +15,34 @@ export function addLiteralNameMatches(index: SearchIndex, query: Query, costs: E
 export function addSimilarNameMatches(index: SearchIndex, query: Query, costs: EntryCosts): void {
   // Optional words earn a prefix no typos, or "مطعم ابج" would match every "مطعم ا…".
   const requiredText = query.requiredWords.map((word) => word.written.text).join('');
-  const maxPrefixTypos = getTypoAllowance(requiredText.length);
+  const hasOnlyKnownWords = query.words.every(({ written }) =>
+    index.words.valuesByTerm.has(written.text),
+  );
+  const maxPrefixTypos = hasOnlyKnownWords ? 0 : getTypoAllowance(requiredText.length);
   addMatches(index.names, getJoinedSpellings(query.words), costs, (dictionary, spelling) =>
     findSimilarTerms(dictionary, spelling, maxPrefixTypos),
   );
+}
+
+/**
+ * Removes each tag that matches loosely while something matches better, so that "salmiya" does not
+ * bring up all of Shamiya. A variant spelling yields only to another tag: برجر still finds برغر.
+ */
+export function removeLooseTagMatches(costs: EntryCosts): void {
+  const looseTags: Entry[] = [];
+  let lowestTagCost = Infinity;
+  let hasExactMatch = false;
+  costs.forEach((cost, entry) => {
+    hasExactMatch ||= cost === COST.exact;
+    if (entry.type === 'place' || entry.type === 'dish') return;
+    lowestTagCost = Math.min(lowestTagCost, cost);
+    if (!isLiteralCost(cost)) looseTags.push(entry);
+  });
+
+  for (const tag of looseTags) {
+    const cost = costs.get(tag)!;
+    if (cost > lowestTagCost || (hasExactMatch && cost >= COST.oneTypo)) costs.delete(tag);
+  }
 }
 
 export function addTransliteratedMatches(
@@ -43,6 +67,7 @@ export function matchWord(index: SearchIndex, word: Word): EntryCosts {
   for (const entry of index.names.valuesByTerm.get(word.written.text) ?? []) {
     costs.set(entry, COST.exact);
   }
+  removeLooseTagMatches(costs);
   return costs;
 }
 

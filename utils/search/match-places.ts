@@ -1,6 +1,6 @@
-import { isLiteralCost, PENALTY } from './costs';
 import type { Named } from '@/types/catalog';
 
+import { isLiteralCost, PENALTY } from './costs';
 import type { EntryCosts, PlaceEntry } from './types';
 
 export interface PlaceMatch {
@@ -34,23 +34,13 @@ export function matchPlaces(wordMatches: EntryCosts[]): PlaceMatch[] {
   return matches;
 }
 
-/** Keeps only the closest attributes, so that "salmiya" does not also list all of Shamiya. */
 function createCondition(nameCosts: EntryCosts): Condition {
   const attributeCosts: EntryCosts = new Map();
-  let lowestCost = Infinity;
-  nameCosts.forEach((cost, entry) => {
-    if (entry.type === 'place' && entry.kind !== 'mall') return;
-    attributeCosts.set(entry, cost);
-    lowestCost = Math.min(lowestCost, cost);
-  });
-
   let placeCount = nameCosts.size;
-  attributeCosts.forEach((cost, entry) => {
-    if (isLiteralCost(cost) || cost === lowestCost) {
-      placeCount += entry.places.length;
-    } else {
-      attributeCosts.delete(entry);
-    }
+  nameCosts.forEach((cost, entry) => {
+    if (entry.places.length === 0) return;
+    attributeCosts.set(entry, cost);
+    placeCount += entry.places.length;
   });
   return { nameCosts, attributeCosts, placeCount };
 }

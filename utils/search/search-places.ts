@@ -4,6 +4,7 @@ import {
   addSimilarNameMatches,
   addTransliteratedMatches,
   matchWord,
+  removeLooseTagMatches,
 } from './match-entries';
 import { matchPlaces, type PlaceMatch } from './match-places';
 import { parseQuery, type Query } from './query';
@@ -34,6 +35,7 @@ function findMatches(index: SearchIndex, query: Query): PlaceMatch[] {
   const nameCosts: EntryCosts = new Map();
   addLiteralNameMatches(index, query, nameCosts);
   addSimilarNameMatches(index, query, nameCosts);
+  removeLooseTagMatches(nameCosts);
   if (nameCosts.size === 0 && wordMatches.length === 0) {
     addTransliteratedMatches(index, query, nameCosts);
   }
@@ -41,8 +43,7 @@ function findMatches(index: SearchIndex, query: Query): PlaceMatch[] {
 }
 
 /** "cafe" is optional in "cafe salmiya", but it puts the cafes first. */
-function penalizeOtherKinds(matches: PlaceMatch[], query: Query): void {
-  const kind = query.words.find((word) => word.kind)?.kind;
+function penalizeOtherKinds(matches: PlaceMatch[], { kind }: Query): void {
   if (!kind) return;
   for (const match of matches) if (match.entry.kind !== kind) match.cost += PENALTY.omittedWord;
 }

@@ -1,10 +1,11 @@
-import { PENALTY } from './costs';
+import { COST, PENALTY } from './costs';
 import {
   addAllWordMatches,
   addLiteralNameMatches,
   addSimilarNameMatches,
   addTransliteratedMatches,
   matchWord,
+  removeLooseTagMatches,
 } from './match-entries';
 import { matchPlaces, type PlaceMatch } from './match-places';
 import { parseQuery, type Query } from './query';
@@ -32,8 +33,9 @@ function findBestMatches(index: SearchIndex, query: Query): Match[] {
 
   const wordMatches = query.requiredWords.map((word) => matchWord(index, word));
   addAllWordMatches(wordMatches, costs);
+  const combinedMatches = matchCombinedWords(query, wordMatches, costs);
   addSimilarNameMatches(index, query, costs);
-  const combinedMatches = matchCombinedWords(wordMatches);
+  removeLooseTagMatches(costs);
   if (costs.size === 0) addTransliteratedMatches(index, query, costs);
   if (costs.size > 0 || combinedMatches.length > 0) return rankEntries(costs, combinedMatches);
 
@@ -41,17 +43,28 @@ function findBestMatches(index: SearchIndex, query: Query): Match[] {
   return rankEntries(rankPartialMatches(wordTexts, wordMatches));
 }
 
-/** Matches places to a query such as "sushi salmiya", whose words name different things. */
-function matchCombinedWords(wordMatches: EntryCosts[]): PlaceMatch[] {
-  if (wordMatches.length < 2) return [];
-  const singleEntryCosts: EntryCosts = new Map();
-  addAllWordMatches(wordMatches, singleEntryCosts);
-  // A query such as "date night" suggests its collection, not each place in it.
-  if (Array.from(singleEntryCosts.keys()).some((entry) => entry.places.length > 0)) return [];
+/**
+ * Matches places to a query whose words name different things: "sushi salmiya", "cafe salmiya".
+ * `singleEntryCosts` holds the entries that match the whole query on their own.
+ */
+function matchCombinedWords(
+  query: Query,
+  wordMatches: EntryCosts[],
+  singleEntryCosts: EntryCosts,
+): PlaceMatch[] {
+  if (query.words.length < 2) return [];
+  // "date night" suggests its collection, not each place in it.
+  const namesOneAttribute = Array.from(singleEntryCosts.keys()).some(
+    (entry) => entry.places.length > 0,
+  );
+  if (namesOneAttribute && !query.kind) return [];
 
-  const matches = matchPlaces(wordMatches);
-  for (const match of matches) match.cost += PENALTY.innerWords;
-  return matches;
+  return (
+    matchPlaces(wordMatches)
+      .filter(({ entry }) => !namesOneAttribute || entry.kind === query.kind)
+      // There can be many of them, so they must not displace a name that has one typo.
+      .map((match) => ({ ...match, cost: match.cost + COST.oneTypo }))
+  );
 }
 
 function rankEntries(costs: EntryCosts, combinedMatches: PlaceMatch[] = []): Match[] {
@@ -62,20 +75,14 @@ function rankEntries(costs: EntryCosts, combinedMatches: PlaceMatch[] = []): Mat
       placeMatches.push({ entry, cost });
     } else if (entry.type === 'dish') {
       // `places` is in rank order, so the later ones cannot be among the best.
-      const dishCost = Math.max(cost, getMinDishCost(cost)) + PENALTY.attribute;
       for (const place of entry.places.slice(0, MAX_SUGGESTIONS)) {
-        placeMatches.push({ entry: place, cost: dishCost, dish: entry.dish });
+        placeMatches.push({ entry: place, cost: cost + PENALTY.dish, dish: entry.dish });
       }
     } else {
       tagMatches.push({ entry, cost });
     }
   });
   return selectBestMatches(placeMatches.concat(combinedMatches), tagMatches, MAX_SUGGESTIONS);
-}
-
-/** A dish ranks after a name that has the query as a word. Partial costs are negative. */
-function getMinDishCost(cost: number): number {
-  return cost < 0 ? cost : PENALTY.innerWords;
 }
 
 function createSuggestion(match: Match): Suggestion {
