@@ -189,4 +189,26 @@ export const BREAKFAST_PLACES: SamplePlace[] = [
     missingActions: ['menu'],
     branches: [{ location: 'farwaniya', schedule: 'twentyFourHours' }],
   },
+  {
+    slug: 'chapati-al-dawam',
+    nameEn: 'Chapati Al Dawam',
+    nameAr: 'چباتي الدوام',
+    kind: 'restaurant',
+    descEn:
+      'Flaky chapati rolls wrapped for the drive to work. Regulars order from the previous traffic light.',
+    descAr: 'لفائف چباتي مورّقة تُجهّز لطريق الدوام. زبائنه يطلبون وهم عند الإشارة التي قبله.',
+    categoryIds: ['breakfast'],
+    cuisineIds: ['indian'],
+    priceLevel: 1,
+    amenityIds: ['car-service', 'parking'],
+    smoking: 'none',
+    audiences: ['solo', 'work'],
+    subjects: ['shawarma', 'tea', 'breakfast'],
+    dishes: [
+      ['Keema chapati', 'چباتي قيمة'],
+      ['Egg chapati', 'چباتي بيض'],
+    ],
+    missingActions: ['menu'],
+    branches: [{ location: 'surra', schedule: 'morning' }],
+  },
 ];

@@ -185,30 +185,6 @@ export const CAFES_PLACES: SamplePlace[] = [
     branches: [{ location: 'egaila', schedule: 'earlyToMidnight' }],
   },
   {
-    slug: 'gahwat-al-bahhara',
-    nameEn: 'Gahwat Al Bahhara',
-    nameAr: 'قهوة البحارة',
-    kind: 'cafe',
-    descEn:
-      'Dama boards, charcoal tea and regulars who have had the same bench for thirty years. Loud on match nights.',
-    descAr:
-      'دامة وچاي على الفحم وروّاد لم يغيّروا كراسيهم من ثلاثين سنة. تعلو الأصوات ليلة المباراة.',
-    categoryIds: ['cafes'],
-    cuisineIds: ['tea', 'coffee'],
-    priceLevel: 1,
-    amenityIds: ['shisha', 'outdoor', 'live-sports', 'sea-view'],
-    smoking: 'allowed',
-    audiences: ['friends', 'solo'],
-    subjects: ['tea', 'arabic-coffee', 'interior'],
-    dishes: [
-      ['Charcoal tea', 'چاي فحم'],
-      ['Nikhi and bajella', 'نخي وباجلا'],
-    ],
-    missingActions: ['menu', 'whatsapp'],
-    specialHours: ['ramadanEvening'],
-    branches: [{ location: 'fahaheel', schedule: 'earlyToLate' }],
-  },
-  {
     slug: 'eighteen-grams',
     nameEn: 'Eighteen Grams',
     nameAr: 'ثمانية عشر غرامًا',

@@ -214,4 +214,26 @@ export const FAST_FOOD_PLACES: SamplePlace[] = [
     specialHours: ['ramadanIftar'],
     branches: [{ location: 'abu-fatira', schedule: 'lunchToLate' }],
   },
+  {
+    slug: 'aseer-al-tabaqat',
+    nameEn: 'Aseer Al Tabaqat',
+    nameAr: 'عصير الطبقات',
+    kind: 'fastfood',
+    descEn:
+      'Mango, avocado and strawberry poured in stripes. Half the cocktails are named after footballers.',
+    descAr: 'مانجو وأفوكادو وفراولة في كوب واحد، طبقة فوق طبقة. نصف الكوكتيلات بأسماء لاعبي كرة.',
+    categoryIds: ['fast-food', 'sweet'],
+    cuisineIds: ['desserts'],
+    priceLevel: 1,
+    amenityIds: ['car-service', 'delivery'],
+    smoking: 'none',
+    audiences: ['friends', 'family'],
+    subjects: ['juice', 'ice-cream', 'shawarma'],
+    dishes: [
+      ['Layered cocktail', 'كوكتيل طبقات'],
+      ['Awar galb', 'عوار قلب'],
+    ],
+    specialHours: ['ramadanEvening'],
+    branches: [{ location: 'riggae', schedule: 'lunchToDawn' }],
+  },
 ];

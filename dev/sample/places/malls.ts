@@ -20,7 +20,7 @@ export const MALLS_PLACES: SamplePlace[] = [
     audiences: ['family', 'couple', 'friends'],
     subjects: ['mall', 'interior', 'coffee'],
     missingActions: ['menu', 'whatsapp'],
-    specialHours: ['ramadanEvening', 'eid'],
+    specialHours: ['ramadanIftar', 'eid'],
     branches: [{ location: 'al-rai', schedule: 'mall' }],
   },
   {
@@ -39,7 +39,7 @@ export const MALLS_PLACES: SamplePlace[] = [
     audiences: ['family', 'friends'],
     subjects: ['mall', 'dessert', 'interior'],
     missingActions: ['menu', 'whatsapp'],
-    specialHours: ['ramadanEvening'],
+    specialHours: ['ramadanIftar'],
     branches: [{ location: 'salmiya', schedule: 'mall' }],
   },
   {
@@ -57,7 +57,7 @@ export const MALLS_PLACES: SamplePlace[] = [
     audiences: ['family', 'friends'],
     subjects: ['mall', 'ice-cream', 'juice'],
     missingActions: ['menu', 'whatsapp'],
-    specialHours: ['ramadanEvening'],
+    specialHours: ['ramadanIftar'],
     branches: [{ location: 'fahaheel', schedule: 'mall' }],
   },
 ];

@@ -171,4 +171,26 @@ export const MIDDLE_EASTERN_PLACES: SamplePlace[] = [
     specialHours: ['ramadanIftar'],
     branches: [{ location: 'sabahiya', schedule: 'lunchAndDinner' }],
   },
+  {
+    slug: 'dolma-um-ali',
+    nameEn: 'Dolma Um Ali',
+    nameAr: 'دولمة أم علي',
+    kind: 'restaurant',
+    descEn:
+      'Vine leaves, sharp with pomegranate molasses and rolled finger-thin. Most pots leave for someone’s family gathering.',
+    descAr: 'ورق عنب حامض بدبس الرمان، ملفوف رفيعًا بحجم الإصبع. أغلب قدوره تذهب إلى الزوارات.',
+    categoryIds: ['casual-dining'],
+    cuisineIds: ['lebanese'],
+    priceLevel: 2,
+    amenityIds: ['delivery', 'vegetarian', 'women-only'],
+    smoking: 'none',
+    audiences: ['family', 'friends'],
+    subjects: ['salad', 'mezze', 'rice'],
+    dishes: [
+      ['Vine leaves', 'ورق عنب'],
+      ['Musakhan rolls', 'لفائف مسخن'],
+    ],
+    specialHours: ['ramadanIftar'],
+    branches: [{ location: 'andalus', schedule: 'lunchAndDinner' }],
+  },
 ];

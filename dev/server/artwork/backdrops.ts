@@ -27,8 +27,7 @@ const STAR_LATTICE = tileWall(
 
 const AWNING = repeatShape(
   [-50, 150, 350, 550, 750, 950, 1150],
-  (x) => `<path d="M${x} 0h100v170a50 50 0 0 1-100 0z"/>
-    <path d="M${x} 0h100v170a50 50 0 0 1-100 0z"/>
+  (x) => `<path d="M${x} 0h100v170a50 50 0 0 1-100 0z" fill="#ffffff50"/>
     <path d="M${x + 100} 0h100v170a50 50 0 0 1-100 0z" fill="#000" opacity=".07"/>`,
 );
 

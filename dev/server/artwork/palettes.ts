@@ -3,10 +3,7 @@ export interface Palette {
   table: string;
 }
 
-/**
- * Light and dark palettes alternate. The count is prime, so that covers at any regular interval
- * in rank order go through all of them.
- */
+/** The count is prime, so covers at a regular interval in rank order go through all of them. */
 export const PALETTES: Palette[] = [
   { wall: '#E9C795', table: '#7C4A28' },
   { wall: '#3B3566', table: '#1C1838' },
