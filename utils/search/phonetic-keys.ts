@@ -17,6 +17,9 @@ const LATIN_VARIANTS: SpellingGroups = {
   d: 'dh',
 };
 
+/** Digits that stand for Arabic letters in Latin text, as in "7alwa" and "5ubz". */
+const ARABIZI_DIGITS: SpellingGroups = { '': '2', a: '3', kh: '5', t: '6', h: '7', q: '8', s: '9' };
+
 const ARABIC_VARIANTS: SpellingGroups = {
   '': 'ا و ي',
   ج: 'غ ق ك تش',
@@ -43,9 +46,11 @@ const CONSONANTS: SpellingGroups = {
 };
 
 const REPEATED_LETTERS = /(\D)\1+/g;
+const ARABIZI_WORD = /^(?=.*[a-z]{2})(?!.*\d\d).*\d/;
 const SILENT_ENDING = /([aeiou])h$|ه$/;
 
 const replaceVariants = createReplacer({ ...LATIN_VARIANTS, ...ARABIC_VARIANTS });
+const replaceArabiziDigits = createReplacer(ARABIZI_DIGITS);
 const replaceConsonants = createReplacer(CONSONANTS);
 
 function createReplacer(groups: SpellingGroups): (text: string) => string {
@@ -60,7 +65,8 @@ function createReplacer(groups: SpellingGroups): (text: string) => string {
 
 /** Spellings of one normalised word in one script share a key: برجر and برغر, karak and qarrak. */
 export function getVariantKey(word: string): string {
-  const key = replaceVariants(word.replace(SILENT_ENDING, '$1').replace(REPEATED_LETTERS, '$1'));
+  const letters = ARABIZI_WORD.test(word) ? replaceArabiziDigits(word) : word;
+  const key = replaceVariants(letters.replace(SILENT_ENDING, '$1').replace(REPEATED_LETTERS, '$1'));
   // In Arabic, equal letters that meet where a vowel was removed are separate consonants.
   return isArabicText(word) ? key : key.replace(REPEATED_LETTERS, '$1');
 }

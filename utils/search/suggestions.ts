@@ -12,7 +12,7 @@ import { parseQuery, type Query } from './query';
 import { rankPartialMatches, selectBestMatches, type Match, type TagMatch } from './ranking';
 import type { EntryCosts, SearchIndex, Suggestion } from './types';
 
-const MAX_SUGGESTIONS = 8;
+export const MAX_SUGGESTIONS = 8;
 
 /** Returns at most 8 suggestions, best first. Partial matches appear only without a full match. */
 export function getSuggestions(searchIndex: SearchIndex, queryText: string): Suggestion[] {

@@ -11,7 +11,7 @@ export interface Spelling {
 
 export interface Word {
   written: Spelling;
-  /** Without an attached article. The same object as `written` when there is none. */
+  /** Without an attached article or generic word. The same object as `written` when there is none. */
   stem: Spelling;
   isOptional: boolean;
   /** For a generic word, the kind of place that it names. */
@@ -27,6 +27,8 @@ const CAFE_WORDS = new Set(
 
 /** ال, alone or after و or ب, and لل; or al- and el- written without a separator. */
 const ATTACHED_ARTICLE = /^(?:[وب]?ال|لل)(?=..)|^[ae]l(?=....)/;
+/** A generic word typed without its space, as in "مطعمالبحر" and "costacafe". */
+const ATTACHED_GENERIC_WORD = /^(?:مطعم|مقهي)(?=...)|(...)(?:cafe|coffee|restaurant|كافيه|كوفي)$/;
 
 export function splitWords(text: string): string[] {
   const normalizedText = normalizeText(text);
@@ -35,7 +37,7 @@ export function splitWords(text: string): string[] {
 
 export function parseWord(text: string): Word {
   const written = createSpelling(text);
-  const stemText = text.replace(ATTACHED_ARTICLE, '');
+  const stemText = text.replace(ATTACHED_GENERIC_WORD, '$1').replace(ATTACHED_ARTICLE, '');
   const kind = getGenericKind(stemText);
   return {
     written,
@@ -71,11 +73,12 @@ export function getJoinedSpellings(words: Word[]): Spelling[] {
 
 function getGenericKind(text: string): PlaceKind | undefined {
   if (CAFE_WORDS.has(text)) return 'cafe';
-  const isRestaurantWord =
-    RESTAURANT_WORDS.has(text) ||
-    (text.startsWith('res') &&
-      getTypoCost(text, 'restaurant', { wholeTerm: MAX_TYPOS, prefix: -1 }) !== Infinity);
-  return isRestaurantWord ? 'restaurant' : undefined;
+  return RESTAURANT_WORDS.has(text) || isMisspelledRestaurant(text) ? 'restaurant' : undefined;
+}
+
+function isMisspelledRestaurant(text: string): boolean {
+  if (!text.startsWith('res') || text.length < 'restaurant'.length - MAX_TYPOS) return false;
+  return getTypoCost(text, 'restaurant', { wholeTerm: MAX_TYPOS, prefix: 0 }) !== Infinity;
 }
 
 function createSpelling(text: string): Spelling {
