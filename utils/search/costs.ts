@@ -2,11 +2,13 @@
 export const COST = {
   exact: 0,
   prefix: 10,
-  variant: 40,
+  /** A variant spelling that is also within one typo. */
+  closeVariant: 40,
   oneTypo: 42,
-  variantPrefix: 50,
+  variant: 50,
   oneTypoPrefix: 52,
   twoTypos: 60,
+  variantPrefix: 65,
   twoTyposPrefix: 70,
   transliteration: 80,
 } as const;
@@ -24,7 +26,7 @@ export const PENALTY = {
 } as const;
 
 export function isLiteralCost(cost: number): boolean {
-  return cost < COST.variant;
+  return cost < COST.closeVariant;
 }
 
 export function keepLowestCost<Key>(costs: Map<Key, number>, key: Key, cost: number): void {

@@ -3,9 +3,9 @@ import { COST, keepLowestCost } from './costs';
 import { buildTypoIndex, findTypoMatches, getTypoAllowance, type TypoIndex } from './typos';
 import { isGenericWord, type Spelling } from './words';
 
-/** Shorter variant keys are shared by unrelated words. */
+/** Unrelated words share the shorter variant keys, so weaker evidence needs a longer key. */
 const MIN_VARIANT_KEY_LENGTH = 3;
-const MIN_VARIANT_PREFIX_LENGTH = 4;
+const MIN_WEAK_VARIANT_KEY_LENGTH = 5;
 
 export interface TermTable<Value> {
   valuesByTerm: Map<string, Value[]>;
@@ -71,18 +71,28 @@ export function findSimilarTerms(
     for (const term of costs.keys()) if (isGenericWord(term)) costs.delete(term);
   }
 
-  for (const key of findVariantKeys(dictionary, variantKey)) {
-    const cost = key === variantKey ? COST.variant : COST.variantPrefix;
-    for (const term of dictionary.termsByVariantKey.get(key) ?? []) {
-      keepLowestCost(costs, term, cost);
-    }
-  }
+  addVariantTerms(dictionary, variantKey, isKnownTerm, costs);
   return costs;
 }
 
-function findVariantKeys(dictionary: Dictionary<unknown>, variantKey: string): string[] {
-  if (variantKey.length >= MIN_VARIANT_PREFIX_LENGTH) {
-    return findKeysWithPrefix(dictionary.sortedVariantKeys, variantKey);
+function addVariantTerms(
+  dictionary: Dictionary<unknown>,
+  variantKey: string,
+  isKnownTerm: boolean,
+  costs: TermCosts,
+): void {
+  const isLongKey = variantKey.length >= MIN_WEAK_VARIANT_KEY_LENGTH;
+  const allowsAnyDistance =
+    isLongKey || (!isKnownTerm && variantKey.length >= MIN_VARIANT_KEY_LENGTH);
+  for (const term of dictionary.termsByVariantKey.get(variantKey) ?? []) {
+    if (costs.get(term) === COST.oneTypo) costs.set(term, COST.closeVariant);
+    else if (allowsAnyDistance) keepLowestCost(costs, term, COST.variant);
   }
-  return variantKey.length >= MIN_VARIANT_KEY_LENGTH ? [variantKey] : [];
+
+  if (isKnownTerm || !isLongKey) return;
+  for (const key of findKeysWithPrefix(dictionary.sortedVariantKeys, variantKey)) {
+    for (const term of dictionary.termsByVariantKey.get(key) ?? []) {
+      keepLowestCost(costs, term, COST.variantPrefix);
+    }
+  }
 }

@@ -3,14 +3,15 @@ import { isArabicText } from './normalize';
 /** Each key replaces the spellings in its value, which are separated by spaces. */
 type SpellingGroups = Record<string, string>;
 
+/** Romanised Arabic has no fixed vowels (Mirqab, Morgab), so a key keeps only their positions. */
 const LATIN_VARIANTS: SpellingGroups = {
-  i: 'e y ea ie ei ey ai ay',
-  u: 'o w ou ow',
-  k: 'c q g ck gh kh',
+  a: 'e i o u y aw ow',
+  k: 'c q g j ck gh kh',
   ks: 'x',
   s: 'z',
-  si: 'ce ci cy',
-  c: 'ch sh tch tsh',
+  sa: 'ce ci cy',
+  c: 'ch tch tsh',
+  x: 'sh',
   f: 'v ph',
   b: 'p',
   t: 'th',
@@ -30,19 +31,19 @@ const ARABIC_VARIANTS: SpellingGroups = {
 
 /** Maps the letters of a variant key, in either script, to one set of consonants. */
 const CONSONANTS: SpellingGroups = {
-  '': 'a i u ع',
+  '': 'a w ع',
   b: 'ب',
-  c: 'ش',
   d: 'د ض',
   f: 'ف',
   h: 'ح ه',
-  k: 'j ج خ',
+  k: 'c ج خ',
   l: 'ل',
   m: 'م',
   n: 'ن',
   r: 'ر',
   s: 'س',
   t: 'ت',
+  x: 'ش',
 };
 
 const REPEATED_LETTERS = /(\D)\1+/g;

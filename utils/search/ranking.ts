@@ -58,7 +58,8 @@ export function rankPartialMatches(wordTexts: string[], wordMatches: EntryCosts[
     if (wordTexts[wordIndex]!.length < MIN_PARTIAL_WORD_LENGTH) return;
     const rarity = 1 / Math.log2(2 + matches.size);
     matches.forEach((cost, entry) => {
-      if (cost >= COST.oneTypoPrefix) return;
+      // A prefix with typos or a variant prefix is too weak for a partial match.
+      if (cost >= COST.oneTypoPrefix && cost !== COST.twoTypos) return;
       const closeness = 1 - cost / COST.transliteration;
       costs.set(entry, (costs.get(entry) ?? 0) - 100 * rarity * closeness);
     });

@@ -36,9 +36,7 @@ function findMatches(index: SearchIndex, query: Query): PlaceMatch[] {
   addLiteralNameMatches(index, query, nameCosts);
   addSimilarNameMatches(index, query, nameCosts);
   removeLooseTagMatches(nameCosts);
-  if (nameCosts.size === 0 && wordMatches.length === 0) {
-    addTransliteratedMatches(index, query, nameCosts);
-  }
+  addTransliteratedMatches(index, query, nameCosts);
   return matchPlaces([nameCosts]).concat(wordMatches);
 }
 

@@ -36,7 +36,7 @@ function findBestMatches(index: SearchIndex, query: Query): Match[] {
   const combinedMatches = matchCombinedWords(query, wordMatches, costs);
   addSimilarNameMatches(index, query, costs);
   removeLooseTagMatches(costs);
-  if (costs.size === 0) addTransliteratedMatches(index, query, costs);
+  addTransliteratedMatches(index, query, costs);
   if (costs.size > 0 || combinedMatches.length > 0) return rankEntries(costs, combinedMatches);
 
   const wordTexts = query.requiredWords.map((word) => word.written.text);

@@ -19,7 +19,9 @@ export interface Word {
 }
 
 // These lists hold normalised text.
-const FUNCTION_WORDS = new Set('ال و ذا اند في al el the and n of in'.split(' '));
+const FUNCTION_WORDS = new Set(
+  'ال و ذا اند في al el ad an ar as ash at az the and n of in'.split(' '),
+);
 const RESTAURANT_WORDS = new Set('مطعم مطاعم ومطعم restaurant restaurants'.split(' '));
 const CAFE_WORDS = new Set(
   'مقهي ومقهي قهوه كافيه وكافيه كافي كوفي كوفيه cafe caffe cafee coffee coffe cofee'.split(' '),
