@@ -52,47 +52,44 @@ export function findLiteralTerms(dictionary: Dictionary<unknown>, { text }: Spel
   return costs;
 }
 
-/** Returns the terms that `spelling` matches as a variant or with typos. */
+/** Returns the whole terms that `spelling` matches as a variant or with typos. */
 export function findSimilarTerms(
   dictionary: Dictionary<unknown>,
   { text, variantKey }: Spelling,
-  maxPrefixTypos: number,
 ): TermCosts {
   const allowance = getTypoAllowance(text.length);
   if (allowance === 0) return new Map();
+  const costs = findTypoMatches(dictionary.typoIndex, text, { wholeTerm: allowance, prefix: 0 });
 
-  // A term of the dictionary is a complete word, so "cake" finds neither "bakery" nor "cafe".
+  // A term of the dictionary is probably spelled as intended: "cake" finds neither cafe nor Coco.
   const isKnownTerm = dictionary.valuesByTerm.has(text);
-  const costs = findTypoMatches(dictionary.typoIndex, text, {
-    wholeTerm: allowance,
-    prefix: isKnownTerm ? 0 : Math.min(allowance, maxPrefixTypos),
-  });
+  const minKeyLength = isKnownTerm ? MIN_WEAK_VARIANT_KEY_LENGTH : MIN_VARIANT_KEY_LENGTH;
+  for (const term of dictionary.termsByVariantKey.get(variantKey) ?? []) {
+    if (costs.get(term) === COST.oneTypo) costs.set(term, COST.closeVariant);
+    else if (variantKey.length >= minKeyLength) keepLowestCost(costs, term, COST.variant);
+  }
   if (isKnownTerm) {
     for (const term of costs.keys()) if (isGenericWord(term)) costs.delete(term);
   }
-
-  addVariantTerms(dictionary, variantKey, isKnownTerm, costs);
   return costs;
 }
 
-function addVariantTerms(
+/** Returns the terms whose start `spelling` matches as a variant or with up to `maxTypos` typos. */
+export function findSimilarPrefixTerms(
   dictionary: Dictionary<unknown>,
-  variantKey: string,
-  isKnownTerm: boolean,
-  costs: TermCosts,
-): void {
-  const isLongKey = variantKey.length >= MIN_WEAK_VARIANT_KEY_LENGTH;
-  const allowsAnyDistance =
-    isLongKey || (!isKnownTerm && variantKey.length >= MIN_VARIANT_KEY_LENGTH);
-  for (const term of dictionary.termsByVariantKey.get(variantKey) ?? []) {
-    if (costs.get(term) === COST.oneTypo) costs.set(term, COST.closeVariant);
-    else if (allowsAnyDistance) keepLowestCost(costs, term, COST.variant);
-  }
+  { text, variantKey }: Spelling,
+  maxTypos: number,
+): TermCosts {
+  const allowance = Math.min(getTypoAllowance(text.length), maxTypos);
+  if (allowance === 0) return new Map();
+  const limits = { wholeTerm: allowance, prefix: allowance };
+  const costs = findTypoMatches(dictionary.typoIndex, text, limits);
 
-  if (isKnownTerm || !isLongKey) return;
+  if (variantKey.length < MIN_WEAK_VARIANT_KEY_LENGTH) return costs;
   for (const key of findKeysWithPrefix(dictionary.sortedVariantKeys, variantKey)) {
     for (const term of dictionary.termsByVariantKey.get(key) ?? []) {
       keepLowestCost(costs, term, COST.variantPrefix);
     }
   }
+  return costs;
 }

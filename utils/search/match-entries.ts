@@ -1,5 +1,11 @@
 import { COST, isLiteralCost, keepLowestCost, PENALTY } from './costs';
-import { findLiteralTerms, findSimilarTerms, type Dictionary, type TermCosts } from './dictionary';
+import {
+  findLiteralTerms,
+  findSimilarPrefixTerms,
+  findSimilarTerms,
+  type Dictionary,
+  type TermCosts,
+} from './dictionary';
 import type { Query } from './query';
 import { findTransliterations } from './transliteration';
 import type { Entry, EntryCosts, SearchIndex } from './types';
@@ -13,15 +19,12 @@ export function addLiteralNameMatches(index: SearchIndex, query: Query, costs: E
 
 /** Adds the entries whose name, ignoring spaces, matches the query as a variant or with typos. */
 export function addSimilarNameMatches(index: SearchIndex, query: Query, costs: EntryCosts): void {
+  const spellings = getJoinedSpellings(query.words);
+  addMatches(index.names, spellings, costs, findSimilarTerms);
+
   // Optional words earn a prefix no typos, or "مطعم ابج" would match every "مطعم ا…".
   const requiredText = query.requiredWords.map((word) => word.written.text).join('');
-  const hasOnlyKnownWords = query.words.every(({ written }) =>
-    index.words.valuesByTerm.has(written.text),
-  );
-  const maxPrefixTypos = hasOnlyKnownWords ? 0 : getTypoAllowance(requiredText.length);
-  addMatches(index.names, getJoinedSpellings(query.words), costs, (dictionary, spelling) =>
-    findSimilarTerms(dictionary, spelling, maxPrefixTypos),
-  );
+  addSimilarPrefixMatches(index.names, spellings, costs, getTypoAllowance(requiredText.length));
 }
 
 /**
@@ -55,14 +58,18 @@ export function addTransliteratedMatches(
   }
 }
 
-/** Returns the entries that have `word`, in any allowed spelling, in one of their names. */
-export function matchWord(index: SearchIndex, word: Word): EntryCosts {
+/** For each required word, returns the entries that have it in one of their names. */
+export function matchWords(index: SearchIndex, query: Query): EntryCosts[] {
+  const lastWord = query.words[query.words.length - 1];
+  return query.requiredWords.map((word) => matchWord(index, word, word === lastWord));
+}
+
+function matchWord(index: SearchIndex, word: Word, canBeIncomplete: boolean): EntryCosts {
   const costs: EntryCosts = new Map();
   const spellings = getWordSpellings(word);
   addMatches(index.words, spellings, costs, findLiteralTerms);
-  addMatches(index.words, spellings, costs, (dictionary, spelling) =>
-    findSimilarTerms(dictionary, spelling, MAX_TYPOS),
-  );
+  addMatches(index.words, spellings, costs, findSimilarTerms);
+  if (canBeIncomplete) addSimilarPrefixMatches(index.words, spellings, costs, MAX_TYPOS);
   // A whole name typed as one word, as in "pizzahut salmiya".
   for (const entry of index.names.valuesByTerm.get(word.written.text) ?? []) {
     costs.set(entry, COST.exact);
@@ -79,6 +86,20 @@ export function addAllWordMatches(wordMatches: EntryCosts[], costs: EntryCosts):
     for (const matches of otherMatches) cost = Math.max(cost, matches.get(entry) ?? Infinity);
     if (cost !== Infinity) keepLowestCost(costs, entry, cost + PENALTY.innerWords);
   });
+}
+
+/** A misspelled prefix is the slowest search, so it gets only the typos that could beat `costs`. */
+function addSimilarPrefixMatches(
+  dictionary: Dictionary<Entry>,
+  spellings: Spelling[],
+  costs: EntryCosts,
+  allowance: number,
+): void {
+  for (const cost of costs.values()) if (cost < COST.twoTypos) return;
+  const maxTypos = costs.size > 0 ? Math.min(allowance, 1) : allowance;
+  addMatches(dictionary, spellings, costs, (_, spelling) =>
+    findSimilarPrefixTerms(dictionary, spelling, maxTypos),
+  );
 }
 
 /** `spellings` holds the text as written, then optionally a form with words omitted. */

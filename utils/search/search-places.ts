@@ -3,7 +3,7 @@ import {
   addLiteralNameMatches,
   addSimilarNameMatches,
   addTransliteratedMatches,
-  matchWord,
+  matchWords,
   removeLooseTagMatches,
 } from './match-entries';
 import { matchPlaces, type PlaceMatch } from './match-places';
@@ -29,7 +29,7 @@ export function searchPlaces(searchIndex: SearchIndex, queryText: string): Place
 
 /** A place can appear twice: for the query as one name, and for its separate words. */
 function findMatches(index: SearchIndex, query: Query): PlaceMatch[] {
-  const wordMatches = matchPlaces(query.requiredWords.map((word) => matchWord(index, word)));
+  const wordMatches = matchPlaces(matchWords(index, query));
   for (const match of wordMatches) match.cost += PENALTY.innerWords;
 
   const nameCosts: EntryCosts = new Map();

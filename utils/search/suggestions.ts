@@ -4,7 +4,7 @@ import {
   addLiteralNameMatches,
   addSimilarNameMatches,
   addTransliteratedMatches,
-  matchWord,
+  matchWords,
   removeLooseTagMatches,
 } from './match-entries';
 import { matchPlaces, type PlaceMatch } from './match-places';
@@ -31,7 +31,7 @@ function findBestMatches(index: SearchIndex, query: Query): Match[] {
     if (worstCost < PENALTY.innerWords) return nameMatches;
   }
 
-  const wordMatches = query.requiredWords.map((word) => matchWord(index, word));
+  const wordMatches = matchWords(index, query);
   addAllWordMatches(wordMatches, costs);
   const combinedMatches = matchCombinedWords(query, wordMatches, costs);
   addSimilarNameMatches(index, query, costs);

@@ -18,8 +18,8 @@ interface TypoCandidate {
   letterMask: number;
 }
 
-/** Terms by each ordered pair among their leading letters. */
-export type TypoIndex = Map<number, TypoCandidate[]>;
+/** Groups of terms with the same leading letters, by each ordered pair of those letters. */
+export type TypoIndex = Map<number, TypoCandidate[][]>;
 
 export function getTypoAllowance(characterCount: number): number {
   if (characterCount >= 7) return 2;
@@ -27,38 +27,46 @@ export function getTypoAllowance(characterCount: number): number {
 }
 
 export function buildTypoIndex(terms: string[]): TypoIndex {
-  const typoIndex: TypoIndex = new Map();
+  const groups = new Map<string, TypoCandidate[]>();
   for (const term of terms) {
-    const candidate = { term, letterMask: getLetterMask(term) };
-    for (const pair of getLeadingPairs(term, MAX_TYPOS)) appendValue(typoIndex, pair, candidate);
+    appendValue(groups, term.slice(0, MAX_TYPOS + 2), { term, letterMask: getLetterMask(term) });
   }
+
+  const typoIndex: TypoIndex = new Map();
+  groups.forEach((group, leadingLetters) => {
+    for (const pair of getLeadingPairs(leadingLetters, MAX_TYPOS)) {
+      appendValue(typoIndex, pair, group);
+    }
+  });
   return typoIndex;
 }
 
-/** Returns the cost of each term within `limits` of `text`. Two filters skip most comparisons. */
+/** Returns the cost of each term within `limits` of `text`. Filters skip most comparisons. */
 export function findTypoMatches(
   typoIndex: TypoIndex,
   text: string,
   limits: TypoLimits,
 ): Map<string, number> {
-  const candidateTerms = new Set<string>();
+  const pairs = getLeadingPairs(text, limits.wholeTerm);
+  const groups = new Set(pairs.flatMap((pair) => typoIndex.get(pair) ?? []));
   const textMask = getLetterMask(text);
   const minLength = text.length - limits.wholeTerm;
-  for (const pair of getLeadingPairs(text, limits.wholeTerm)) {
-    for (const { term, letterMask } of typoIndex.get(pair) ?? []) {
-      // Each letter of `text` that the term lacks takes a typo. `n & (n - 1)` clears one bit.
-      let missingLetters = textMask & ~letterMask;
-      missingLetters &= missingLetters - 1;
-      if (limits.wholeTerm === 2) missingLetters &= missingLetters - 1;
-      if (missingLetters === 0 && term.length >= minLength) candidateTerms.add(term);
-    }
-  }
+  const maxLength = limits.prefix > 0 ? Infinity : text.length + limits.wholeTerm;
 
   const costs = new Map<string, number>();
-  for (const term of candidateTerms) {
-    const cost = getTypoCost(text, term, limits);
-    if (cost !== Infinity) costs.set(term, cost);
-  }
+  groups.forEach((group) => {
+    for (let index = 0; index < group.length; index++) {
+      const { term, letterMask } = group[index]!;
+      if (term.length < minLength || term.length > maxLength) continue;
+      // Each letter that only one side has takes a typo, except after the end of a prefix.
+      if (hasMoreBitsThan(textMask & ~letterMask, limits.wholeTerm)) continue;
+      if (limits.prefix === 0 && hasMoreBitsThan(letterMask & ~textMask, limits.wholeTerm))
+        continue;
+
+      const cost = getTypoCost(text, term, limits);
+      if (cost !== Infinity) costs.set(term, cost);
+    }
+  });
   return costs;
 }
 
@@ -114,4 +122,10 @@ function getLetterMask(text: string): number {
   let mask = 0;
   for (let index = 0; index < text.length; index++) mask |= 1 << (text.charCodeAt(index) % 30);
   return mask;
+}
+
+/** `count` is 1 or 2. `bits & (bits - 1)` clears the lowest set bit. */
+function hasMoreBitsThan(bits: number, count: number): boolean {
+  const remainingBits = bits & (bits - 1);
+  return (count === 1 ? remainingBits : remainingBits & (remainingBits - 1)) !== 0;
 }

@@ -24,7 +24,9 @@ const FUNCTION_WORDS = new Set(
 );
 const RESTAURANT_WORDS = new Set('مطعم مطاعم ومطعم restaurant restaurants'.split(' '));
 const CAFE_WORDS = new Set(
-  'مقهي ومقهي قهوه كافيه وكافيه كافي كوفي كوفيه cafe caffe cafee coffee coffe cofee'.split(' '),
+  'مقهي ومقهي قهوه كافيه وكافيه كافي كوفي كوفيه cafe kafe caffe cafee coffee coffe cofee'.split(
+    ' ',
+  ),
 );
 
 /** ال, alone or after و or ب, and لل; or al- and el- written without a separator. */
