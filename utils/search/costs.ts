@@ -19,10 +19,8 @@ export const PENALTY = {
   omittedWord: 1,
   /** The query matches words inside a name, not the name from its start. */
   innerWords: 12,
-  /** The place matches through a dish, a tag, a district or a mall. */
-  attribute: 4,
-  /** The place is suggested for a dish, after the names that have the query as a word. */
-  dish: 13,
+  /** The place matches through a dish, a tag, a district or a mall, not by its name. */
+  attribute: 13,
 } as const;
 
 export function isLiteralCost(cost: number): boolean {

@@ -6,11 +6,10 @@ type SpellingGroups = Record<string, string>;
 /** Romanised Arabic has no fixed vowels (Mirqab, Morgab), so a key keeps only their positions. */
 const LATIN_VARIANTS: SpellingGroups = {
   a: 'e i o u y aw ow',
-  k: 'c q g j ck gh kh',
+  k: 'c q g j ck ch tch tsh gh kh',
   ks: 'x',
   s: 'z',
   sa: 'ce ci cy',
-  c: 'ch tch tsh',
   x: 'sh',
   f: 'v ph',
   b: 'p',
@@ -36,7 +35,7 @@ const CONSONANTS: SpellingGroups = {
   d: 'د ض',
   f: 'ف',
   h: 'ح ه',
-  k: 'c ج خ',
+  k: 'ج خ',
   l: 'ل',
   m: 'م',
   n: 'ن',

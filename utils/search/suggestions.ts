@@ -76,7 +76,7 @@ function rankEntries(costs: EntryCosts, combinedMatches: PlaceMatch[] = []): Mat
     } else if (entry.type === 'dish') {
       // `places` is in rank order, so the later ones cannot be among the best.
       for (const place of entry.places.slice(0, MAX_SUGGESTIONS)) {
-        placeMatches.push({ entry: place, cost: cost + PENALTY.dish, dish: entry.dish });
+        placeMatches.push({ entry: place, cost: cost + PENALTY.attribute, dish: entry.dish });
       }
     } else {
       tagMatches.push({ entry, cost });

@@ -18,7 +18,7 @@ interface TypoCandidate {
   letterMask: number;
 }
 
-/** Groups of terms with the same leading letters, by each ordered pair of those letters. */
+/** Groups of terms with the same leading letters, by each ordered triple of those letters. */
 export type TypoIndex = Map<number, TypoCandidate[][]>;
 
 export function getTypoAllowance(characterCount: number): number {
@@ -29,13 +29,13 @@ export function getTypoAllowance(characterCount: number): number {
 export function buildTypoIndex(terms: string[]): TypoIndex {
   const groups = new Map<string, TypoCandidate[]>();
   for (const term of terms) {
-    appendValue(groups, term.slice(0, MAX_TYPOS + 2), { term, letterMask: getLetterMask(term) });
+    appendValue(groups, term.slice(0, MAX_TYPOS + 3), { term, letterMask: getLetterMask(term) });
   }
 
   const typoIndex: TypoIndex = new Map();
   groups.forEach((group, leadingLetters) => {
-    for (const pair of getLeadingPairs(leadingLetters, MAX_TYPOS)) {
-      appendValue(typoIndex, pair, group);
+    for (const triple of getLeadingTriples(leadingLetters, MAX_TYPOS)) {
+      appendValue(typoIndex, triple, group);
     }
   });
   return typoIndex;
@@ -47,8 +47,8 @@ export function findTypoMatches(
   text: string,
   limits: TypoLimits,
 ): Map<string, number> {
-  const pairs = getLeadingPairs(text, limits.wholeTerm);
-  const groups = new Set(pairs.flatMap((pair) => typoIndex.get(pair) ?? []));
+  const triples = getLeadingTriples(text, limits.wholeTerm);
+  const groups = new Set(triples.flatMap((triple) => typoIndex.get(triple) ?? []));
   const textMask = getLetterMask(text);
   const minLength = text.length - limits.wholeTerm;
   const maxLength = limits.prefix > 0 ? Infinity : text.length + limits.wholeTerm;
@@ -104,17 +104,20 @@ export function getTypoCost(text: string, term: string, limits: TypoLimits): num
 
 /**
  * A typo removes at most one letter from a common subsequence. So two texts within `typoCount`
- * typos share an ordered pair among their first `typoCount + 2` letters.
+ * typos share an ordered triple among their first `typoCount + 3` letters. Returns their hashes.
  */
-function getLeadingPairs(text: string, typoCount: number): number[] {
-  const letterCount = Math.min(text.length, typoCount + 2);
-  const pairs: number[] = [];
-  for (let first = 0; first < letterCount; first++) {
-    for (let second = first + 1; second < letterCount; second++) {
-      pairs.push(text.charCodeAt(first) * 0x10000 + text.charCodeAt(second));
+function getLeadingTriples(text: string, typoCount: number): number[] {
+  const letterCount = Math.min(text.length, typoCount + 3);
+  const triples: number[] = [];
+  for (let first = 0; first < letterCount - 2; first++) {
+    for (let second = first + 1; second < letterCount - 1; second++) {
+      const pairHash = (text.charCodeAt(first) * 128 + text.charCodeAt(second)) * 128;
+      for (let third = second + 1; third < letterCount; third++) {
+        triples.push(pairHash + text.charCodeAt(third));
+      }
     }
   }
-  return pairs;
+  return triples;
 }
 
 /** One bit for each letter. Letters that share a bit only make the filter pass more terms. */
