@@ -7,7 +7,7 @@ export const LIGHT_MAP_COLORS = {
 };
 
 export const DARK_MAP_COLORS: typeof LIGHT_MAP_COLORS = {
-  water: '#0E1A2E',
+  water: '#14284A',
   land: '#221A2E',
   park: '#1C2829',
   road: '#392E4A',

@@ -6,8 +6,11 @@ import { DARK_MAP_COLORS, LIGHT_MAP_COLORS } from '@/components/map/map-colors';
 import { COAST, type Polyline, ROADS } from './geography';
 import type { Projection } from './projection';
 
-const SOUTH_WEST_CORNER = { lat: 27, lng: 44 };
-const NORTH_WEST_CORNER = { lat: 32, lng: 44 };
+const INLAND_CORNERS = [
+  { lat: 27, lng: 44 },
+  { lat: 33, lng: 44 },
+  { lat: 33, lng: 50 },
+];
 
 interface SchematicBasemapProps {
   projection: Projection;
@@ -26,9 +29,7 @@ function buildSmoothPath(polyline: Polyline, projection: Projection): string {
 }
 
 function buildLandPath(projection: Projection): string {
-  const inlandEdges = [SOUTH_WEST_CORNER, NORTH_WEST_CORNER]
-    .map(projection.projectPoint)
-    .map(({ x, y }) => `L${x} ${y}`);
+  const inlandEdges = INLAND_CORNERS.map(projection.projectPoint).map(({ x, y }) => `L${x} ${y}`);
   return `${buildSmoothPath(COAST, projection)}${inlandEdges.join('')}Z`;
 }
 
