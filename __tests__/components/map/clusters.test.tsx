@@ -4,6 +4,7 @@ import MapView from 'react-native-maps';
 import Supercluster from 'supercluster';
 
 import { getClusterMembers } from '@/components/map/native/cluster-index';
+import type { PlaceMarkerProps } from '@/components/map/native/PlaceMarker';
 import { FAHAHEEL, SALMIYA, SHARQ } from '@/test/builders';
 import type { MapMarker } from '@/types/map';
 
@@ -72,7 +73,7 @@ describe('counts', () => {
   });
 
   test('a cluster id from another index has no members', () => {
-    expect(getClusterMembers(new Supercluster().load([]), 1234)).toEqual([]);
+    expect(getClusterMembers(new Supercluster<PlaceMarkerProps>().load([]), 1234)).toEqual([]);
   });
 });
 
