@@ -1,0 +1,46 @@
+import type { Branch, Place } from '@/types/catalog';
+import type { Filter } from '@/types/filters';
+import type { MapMarker } from '@/types/map';
+
+import type { CatalogIndex, Listing } from './catalog-index';
+import { filterListings } from './filter-listings';
+import type { MarkerLabels } from './marker-labels';
+
+function buildMarker(place: Place, branch: Branch, placeCount: number, label: string): MapMarker {
+  const { id, lat, lng } = branch;
+  return { id, lat, lng, placeId: place.id, kind: place.kind, placeCount, label };
+}
+
+/** A pin for each branch of one place, inside malls too. */
+export function buildBranchPins({ place, branches }: Listing, labels: MarkerLabels): MapMarker[] {
+  return branches.map((branch) => buildMarker(place, branch, 1, labels.getPinLabel(place, branch)));
+}
+
+/** A pin for each matching branch outside a mall, and one badge for each mall. */
+export function buildMapMarkers(
+  catalogIndex: CatalogIndex,
+  filters: Filter[],
+  now: number,
+  labels: MarkerLabels,
+): MapMarker[] {
+  const markers: MapMarker[] = [];
+  const placeIdsByMallId = new Map(
+    catalogIndex.malls.map(({ place }) => [place.id, new Set<string>()]),
+  );
+
+  filterListings(catalogIndex, filters, now).forEach(({ place, branches }) => {
+    branches.forEach((branch) => {
+      if (branch.mallId) placeIdsByMallId.get(branch.mallId)?.add(place.id);
+      else markers.push(buildMarker(place, branch, 1, labels.getPinLabel(place, branch)));
+    });
+  });
+
+  for (const { place: mall, branches } of catalogIndex.malls) {
+    const [branch] = branches;
+    const placeCount = placeIdsByMallId.get(mall.id)?.size ?? 0;
+    if (branch && (placeCount > 0 || filters.length === 0)) {
+      markers.push(buildMarker(mall, branch, placeCount, labels.getMallLabel(mall, placeCount)));
+    }
+  }
+  return markers;
+}
