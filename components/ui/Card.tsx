@@ -1,0 +1,14 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+
+import { CARD_SHADOW, RADII } from '@/constants/design-tokens';
+import { useAppTheme } from '@/hooks/useAppTheme';
+
+export function Card({ style, ...viewProps }: ViewProps): ReactElement {
+  const { colors } = useAppTheme();
+  return <View {...viewProps} style={[styles.card, { backgroundColor: colors.surface }, style]} />;
+}
+
+const styles = StyleSheet.create({
+  card: { borderRadius: RADII.card, boxShadow: CARD_SHADOW },
+});

@@ -1,0 +1,152 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import { useIsFocused } from 'expo-router';
+import { type ReactElement, type ReactNode, useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Portal } from 'react-native-paper';
+import Animated, { FadeOut } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { GUTTER, OVERLAY_COLORS, RADII, SPACING } from '@/constants/design-tokens';
+import { useAppTheme } from '@/hooks/useAppTheme';
+import { registerOpenSheet } from '@/stores/sheet-store';
+
+import { Gradient } from './Gradient';
+
+const TOP_MARGIN = 40;
+
+interface SheetProps {
+  header: ReactNode;
+  footer?: ReactNode;
+  /** A fixed height, such as "100%", pins the header and footer. Otherwise it fits its content. */
+  height?: `${number}%`;
+  isNight?: boolean;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+function Backdrop(props: BottomSheetBackdropProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={0.55}
+      accessibilityLabel={t('common.close')}
+      accessibilityHint=""
+    />
+  );
+}
+
+function PlainBackground({ style }: BottomSheetBackgroundProps): ReactElement {
+  const { colors } = useAppTheme();
+  return <View style={[style, styles.background, { backgroundColor: colors.background }]} />;
+}
+
+function NightBackground({ style }: BottomSheetBackgroundProps): ReactElement {
+  return (
+    <View style={[style, styles.background]}>
+      <Gradient name="night" />
+    </View>
+  );
+}
+
+function OpenSheet({
+  header,
+  footer,
+  height,
+  isNight,
+  onClose,
+  children,
+}: SheetProps): ReactElement {
+  const { colors } = useAppTheme();
+  const insets = useSafeAreaInsets();
+  const window = useWindowDimensions();
+  const topInset = insets.top + TOP_MARGIN;
+  const bottomPadding = { paddingBottom: Math.max(insets.bottom, SPACING.lg) };
+  const handleColor = isNight ? OVERLAY_COLORS.text : colors.onSurface;
+
+  const close = useEffectEvent(onClose);
+  useEffect(() => registerOpenSheet(), []);
+  useEffect(() => {
+    Keyboard.dismiss();
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      close();
+      return true;
+    });
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <Animated.View
+      exiting={FadeOut.duration(150)}
+      onAccessibilityEscape={onClose}
+      style={styles.container}
+    >
+      <BottomSheet
+        // An accessible sheet would hide its children from VoiceOver.
+        accessible={false}
+        topInset={topInset}
+        snapPoints={height && [height]}
+        enableDynamicSizing={!height}
+        maxDynamicContentSize={window.height - topInset}
+        enablePanDownToClose
+        onClose={onClose}
+        backdropComponent={Backdrop}
+        backgroundComponent={isNight ? NightBackground : PlainBackground}
+        handleIndicatorStyle={[styles.handle, { backgroundColor: handleColor }]}
+      >
+        {height && <View style={styles.pinnedHeader}>{header}</View>}
+        <BottomSheetScrollView
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          contentContainerStyle={[styles.content, !(height && footer) && bottomPadding]}
+        >
+          {!height && header}
+          {children}
+          {!height && footer}
+        </BottomSheetScrollView>
+        {height && footer && (
+          <View style={[styles.pinnedFooter, bottomPadding, { borderColor: colors.outline }]}>
+            {footer}
+          </View>
+        )}
+      </BottomSheet>
+    </Animated.View>
+  );
+}
+
+/** A bottom sheet, open while it is mounted and its screen is focused. It covers the tab bar. */
+export function Sheet(props: SheetProps): ReactElement | null {
+  if (!useIsFocused()) return null;
+  return (
+    <Portal>
+      <OpenSheet {...props} />
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
+  background: {
+    borderTopStartRadius: RADII.sheet,
+    borderTopEndRadius: RADII.sheet,
+    overflow: 'hidden',
+    pointerEvents: 'none',
+  },
+  handle: { width: 40, opacity: 0.25 },
+  pinnedHeader: { gap: SPACING.sm, paddingHorizontal: GUTTER, paddingBottom: SPACING.sm },
+  content: {
+    gap: SPACING.md,
+    paddingHorizontal: GUTTER,
+    paddingTop: SPACING.xs,
+    paddingBottom: GUTTER,
+  },
+  pinnedFooter: { paddingHorizontal: GUTTER, paddingTop: SPACING.md, borderTopWidth: 1 },
+});

@@ -1,0 +1,62 @@
+import {
+  openDialer,
+  openDirections,
+  openInAppBrowser,
+  openWhatsApp,
+} from '@/services/external-apps';
+import { showDialog } from '@/stores/dialog-store';
+import type { Branch, Place } from '@/types/catalog';
+import { formatPhone } from '@/utils/format-place';
+import { getPlainName, isolateLeftToRight } from '@/utils/localized-text';
+import type { BranchAction, LinkAction } from '@/utils/place-actions';
+
+import { useLocalization } from './useLocalization';
+
+interface ExternalActions {
+  runBranchAction: (action: BranchAction, place: Place, branch: Branch) => void;
+  /** If the link fails, the dialog offers `phone`. */
+  openLink: (action: LinkAction, url: string, phone: string | undefined) => void;
+}
+
+/** Opens other apps without waiting for them, and explains a failure in a dialog. */
+export function useExternalActions(): ExternalActions {
+  const { t, language } = useLocalization();
+
+  function call(phone: string): void {
+    openDialer(phone).catch(() =>
+      showDialog({
+        title: t('actions.failures.call'),
+        body: t('actions.numberIs', { phone: isolateLeftToRight(formatPhone(phone)) }),
+      }),
+    );
+  }
+
+  function showFailure(action: LinkAction | 'directions' | 'whatsapp', phone?: string): void {
+    const title = t(`actions.failures.${action}`);
+    if (!phone) return showDialog({ title, body: t('actions.noApp') });
+    showDialog({
+      title,
+      body: t('actions.callInstead', { phone: isolateLeftToRight(formatPhone(phone)) }),
+      action: { label: t('actions.call'), onPress: () => call(phone) },
+    });
+  }
+
+  return {
+    runBranchAction(action, place, branch) {
+      const { phone, whatsapp } = branch;
+      if (action === 'directions') {
+        openDirections(branch, getPlainName(place, language)).catch(() =>
+          showFailure(action, phone),
+        );
+      } else if (action === 'whatsapp') {
+        if (whatsapp) openWhatsApp(whatsapp).catch(() => showFailure(action, phone ?? whatsapp));
+      } else if (phone) {
+        call(phone);
+      }
+    },
+
+    openLink(action, url, phone) {
+      openInAppBrowser(url).catch(() => showFailure(action, phone));
+    },
+  };
+}
