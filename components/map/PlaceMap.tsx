@@ -1,0 +1,34 @@
+import { type ReactElement, useMemo } from 'react';
+
+import { useCatalog } from '@/hooks/useCatalog';
+import { useMarkerLabels } from '@/hooks/useMarkerLabels';
+import type { Listing } from '@/utils/catalog-index';
+import { buildBranchPins, buildMapMarkers } from '@/utils/map-markers';
+
+import { MapScreen } from './MapScreen';
+
+interface PlaceMapProps {
+  listing: Listing;
+}
+
+/** The map of one place: its branches or, for a mall, its badge with the Mall sheet open. */
+export function PlaceMap({ listing }: PlaceMapProps): ReactElement {
+  const catalogIndex = useCatalog();
+  const labels = useMarkerLabels();
+
+  const markers = useMemo(() => {
+    if (listing.place.kind !== 'mall') return buildBranchPins(listing, labels);
+    return buildMapMarkers(catalogIndex, [], 0, labels).filter(
+      ({ placeId }) => placeId === listing.place.id,
+    );
+  }, [catalogIndex, listing, labels]);
+
+  return (
+    <MapScreen
+      markers={markers}
+      fittedPoints={markers}
+      initialMarker={markers.length === 1 ? markers[0] : undefined}
+      isPushed
+    />
+  );
+}
