@@ -74,8 +74,8 @@ module.exports = defineConfig([
     languageOptions: { globals: { __dirname: 'readonly' } },
   },
   {
-    // A jest.mock factory runs before the imports, so it has to call require.
-    files: TEST_FILES,
+    // A jest.mock factory runs before the imports, and the dev entry point loads one of two modules.
+    files: [...TEST_FILES, 'dev/index.tsx'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
 ]);
