@@ -18,6 +18,8 @@ const NODE_TEST_PATTERN = '/__tests__/(utils|locales|constants|config|dev|script
 
 const moduleNameMapper = {
   '^@/(.*)$': '<rootDir>/$1',
+  // Metro uses this entry too. The CommonJS build's worklets capture all of react-native.
+  '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src',
   '^lucide-react-native/icons/(.*)$':
     '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1',
 };
@@ -35,7 +37,8 @@ function createPhoneProject(platform) {
 }
 
 module.exports = {
-  testTimeout: 120_000,
+  // With a cold cache, the first screen test of a run compiles the whole app.
+  testTimeout: 300_000,
   projects: [
     createPhoneProject('ios'),
     createPhoneProject('android'),

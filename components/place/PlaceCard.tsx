@@ -25,6 +25,7 @@ function PlaceCardContent({ listing, chosenMoment }: ListingProps): ReactElement
   return (
     <View style={styles.fill}>
       <Touchable
+        testID="place-link"
         aria-label={accessibilityLabel}
         style={styles.fill}
         onPress={() => openPlace(place, branch)}

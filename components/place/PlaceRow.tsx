@@ -43,6 +43,7 @@ function PlaceRowContent({
     <Card style={styles.card}>
       <Row style={styles.main}>
         <Touchable
+          testID="place-link"
           aria-label={accessibilityLabel}
           {...accessibilityProps}
           style={styles.link}
