@@ -1,0 +1,110 @@
+import type { AddressInfo } from 'node:net';
+import { availableParallelism } from 'node:os';
+import path from 'node:path';
+
+import { chromium } from 'playwright-core';
+
+import { startCatalogServer } from '@/dev/server/catalog-server';
+import { fetchCatalog } from '@/services/catalog/feed-client';
+import type { Catalog } from '@/types/catalog';
+import { buildCatalogIndex } from '@/utils/catalog-index';
+
+import { BROWSE_SCENES } from './browse-scenes';
+import { captureShot, type Environment, type Shot } from './capture';
+import { findChromium, type Options, parseOptions } from './options';
+import { PLACE_SCENES } from './place-scenes';
+import { exportPreview, startPreviewServer } from './preview-server';
+import type { Subjects } from './scene';
+import { TAB_SCENES } from './tab-scenes';
+
+const PREVIEW_DIRECTORY = path.resolve('dev/dist');
+const MAX_CONCURRENT_PAGES = 6;
+const CHROMIUM_ARGUMENTS = ['--disable-gpu', '--disable-quic', '--disable-background-networking'];
+
+function pickSubjects(catalog: Catalog): Subjects {
+  const { listings } = buildCatalogIndex(catalog);
+  const [topListing] = listings;
+  if (!topListing) throw new Error('The catalog has only malls');
+  return {
+    catalog,
+    topPlace: topListing.place,
+    topPlaces: listings.slice(0, 5).map(({ place }) => place),
+    largestChain: listings.reduce((a, b) => (b.branches.length > a.branches.length ? b : a)).place,
+  };
+}
+
+function listShots(options: Options, subjects: Subjects): Shot[] {
+  const scenes = [...BROWSE_SCENES, ...PLACE_SCENES, ...TAB_SCENES].filter(({ name }) =>
+    new RegExp(options.only ?? '').test(name),
+  );
+  const variants = options.language.flatMap((language) =>
+    options.scheme.flatMap((scheme) => options.width.map((width) => ({ language, scheme, width }))),
+  );
+
+  return scenes.flatMap((scene) => {
+    const scenePath = typeof scene.path === 'string' ? scene.path : scene.path(subjects);
+    if (scenePath === undefined) return [];
+    return variants.map((variant) => {
+      const directory = `${variant.language}-${variant.scheme}-${variant.width}`;
+      const outputPath = path.join(options.output, directory, `${scene.name}.png`);
+      return { ...variant, scene, path: scenePath, outputPath };
+    });
+  });
+}
+
+/** Returns the number of shots that failed. */
+async function captureShots(shots: Shot[], environment: Environment): Promise<number> {
+  const queue = [...shots];
+  let failureCount = 0;
+
+  async function runWorker(): Promise<void> {
+    for (let shot = queue.shift(); shot; shot = queue.shift()) {
+      const errors = await captureShot(shot, environment);
+      if (errors.length === 0) continue;
+      failureCount += 1;
+      console.error(`${shot.outputPath}\n  ${errors.join('\n  ')}`);
+    }
+  }
+
+  const workerCount = Math.min(availableParallelism() + 1, MAX_CONCURRENT_PAGES);
+  await Promise.all(Array.from({ length: workerCount }, runWorker));
+  return failureCount;
+}
+
+async function takeScreenshots(): Promise<void> {
+  const options = parseOptions();
+  const executablePath = findChromium();
+  exportPreview(PREVIEW_DIRECTORY);
+
+  const catalogServer = await startCatalogServer({
+    port: 0,
+    host: '127.0.0.1',
+    feedDirectory: options.feed,
+    photoDirectory: options.photos,
+  });
+  const previewServer = await startPreviewServer(PREVIEW_DIRECTORY);
+  const browser = await chromium.launch({ executablePath, args: CHROMIUM_ARGUMENTS });
+
+  try {
+    const subjects = pickSubjects(await fetchCatalog(catalogServer.url, 0));
+    const shots = listShots(options, subjects);
+    const previewUrl = `http://127.0.0.1:${(previewServer.address() as AddressInfo).port}`;
+    const failureCount = await captureShots(shots, {
+      browser,
+      previewUrl,
+      catalogUrl: catalogServer.url,
+      subjects,
+    });
+    console.log(`screenshots: ${shots.length - failureCount} passed, ${failureCount} failed`);
+    if (failureCount > 0) process.exitCode = 1;
+  } finally {
+    await browser.close();
+    previewServer.close();
+    await catalogServer.close();
+  }
+}
+
+takeScreenshots().catch((error: Error) => {
+  console.error(error.message);
+  process.exit(1);
+});
