@@ -41,7 +41,10 @@ export function formatInterval({ start, end }: Interval, t: TFunction): string {
   if (end - start === MINUTES_PER_DAY) {
     return t('hours.allDayFrom', { time: formatClockTime(start, t) });
   }
-  return t('hours.range', { open: formatClockTime(start, t), close: formatClockTime(end, t) });
+  return t('hours.range', {
+    open: formatClockTime(start, t),
+    close: formatTime(end % MINUTES_PER_DAY, t),
+  });
 }
 
 /** "Open at 2 am" within the coming 24 hours, otherwise "Open Friday 2 am". */
