@@ -24,6 +24,8 @@ const moduleNameMapper = {
     '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1',
 };
 
+const setupFilesAfterEnv = ['<rootDir>/test/fail-on-console.ts'];
+
 function createPhoneProject(platform) {
   return {
     displayName: platform,
@@ -31,6 +33,7 @@ function createPhoneProject(platform) {
     testMatch: ['<rootDir>/__tests__/**/*.test.ts?(x)'],
     testPathIgnorePatterns: [NODE_TEST_PATTERN],
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/mock-native-modules.ts'],
+    setupFilesAfterEnv,
     transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`],
     moduleNameMapper,
   };
@@ -46,6 +49,7 @@ module.exports = {
       displayName: 'node',
       testEnvironment: 'node',
       testRegex: `${NODE_TEST_PATTERN}.*\\.test\\.ts$`,
+      setupFilesAfterEnv,
       transformIgnorePatterns: ['/node_modules/(?!expo/)'],
       moduleNameMapper,
     },
