@@ -19,6 +19,13 @@ export function sortByDistance<T extends Coordinates>(points: T[], origin: Coord
     .map(({ point }) => point);
 }
 
+export function getShortestDistanceMeters(points: Coordinates[], origin: Coordinates): number {
+  return points.reduce(
+    (shortest, point) => Math.min(shortest, getDistanceMeters(origin, point)),
+    Infinity,
+  );
+}
+
 /** `points` must not be empty. */
 export function findNearest<T extends Coordinates>(points: T[], origin: Coordinates): T {
   return points.reduce((nearest, point) =>

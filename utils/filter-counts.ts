@@ -2,7 +2,12 @@ import type { Filter, FilterKey, PlaceFilterKey } from '@/types/filters';
 
 import type { CatalogIndex, Listing } from './catalog-index';
 import { AREA_KEYS, hasFilter, OPEN_NOW_FILTER, removeFilters } from './filter-list';
-import { filterByTime, filterListings, PLACE_VALUE_GETTERS } from './filter-listings';
+import {
+  filterByAttributes,
+  filterByTime,
+  findCandidates,
+  PLACE_VALUE_GETTERS,
+} from './filter-listings';
 
 /** The number of places for each option's value. A value with none is absent. */
 export type OptionCounts = Map<string, number>;
@@ -29,12 +34,15 @@ export function createFilterCounter(
   filters: Filter[],
   now: number,
 ): FilterCounter {
-  const matches = filterListings(catalogIndex, filters, now);
+  const candidates = findCandidates(catalogIndex, filters);
+  // Hours cost the most, so they are checked once for all the counts.
+  const openCandidates = filterByTime(candidates, filters, now);
+  const matches = filterByAttributes(openCandidates, catalogIndex, filters);
 
   function findMatchesWithout(keys: FilterKey[]): Listing[] {
     const otherFilters = removeFilters(filters, keys);
     if (otherFilters.length === filters.length) return matches;
-    return filterListings(catalogIndex, otherFilters, now);
+    return filterByAttributes(openCandidates, catalogIndex, otherFilters);
   }
 
   return {
@@ -48,7 +56,7 @@ export function createFilterCounter(
     },
 
     countTimes() {
-      const anyTimeMatches = findMatchesWithout(['time']);
+      const anyTimeMatches = filterByAttributes(candidates, catalogIndex, filters);
       const openNowMatches = hasFilter(filters, OPEN_NOW_FILTER)
         ? matches
         : filterByTime(anyTimeMatches, [OPEN_NOW_FILTER], now);

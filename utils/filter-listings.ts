@@ -62,20 +62,32 @@ export function filterByTime(listings: Listing[], filters: Filter[], now: number
   return narrowListings(listings, (branch) => isOpen(branch, moment));
 }
 
-/**
- * The places that match every filter, each with only the branches that satisfy both area and time.
- * They are ordered by relevance when there is a query, and otherwise by rank.
- */
+/** The places that match the query, best first or, without a query, all places by rank. */
+export function findCandidates(catalogIndex: CatalogIndex, filters: Filter[]): Listing[] {
+  const [query] = getFilterValues(filters, 'query');
+  return query === undefined ? catalogIndex.listings : searchListings(catalogIndex, query);
+}
+
+/** Applies every filter except the query and the time. */
+export function filterByAttributes(
+  listings: Listing[],
+  catalogIndex: CatalogIndex,
+  filters: Filter[],
+): Listing[] {
+  const matches = PLACE_FILTER_KEYS.reduce(
+    (remaining, key) => filterByPlaceField(remaining, key, getFilterValues(filters, key)),
+    listings,
+  );
+  return filterByArea(matches, catalogIndex, filters);
+}
+
+/** The places that match every filter, each with only the branches that satisfy area and time. */
 export function filterListings(
   catalogIndex: CatalogIndex,
   filters: Filter[],
   now: number,
 ): Listing[] {
-  const [query] = getFilterValues(filters, 'query');
-  let listings = query === undefined ? catalogIndex.listings : searchListings(catalogIndex, query);
-  for (const key of PLACE_FILTER_KEYS) {
-    listings = filterByPlaceField(listings, key, getFilterValues(filters, key));
-  }
+  const candidates = findCandidates(catalogIndex, filters);
   // Hours cost the most, so they are checked last, on the fewest branches.
-  return filterByTime(filterByArea(listings, catalogIndex, filters), filters, now);
+  return filterByTime(filterByAttributes(candidates, catalogIndex, filters), filters, now);
 }

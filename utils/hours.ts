@@ -22,8 +22,11 @@ export function getChosenMoment(timestamp: number): Moment {
   return { ...toKuwaitTime(timestamp), isChosen: true };
 }
 
+// A catalog repeats a few dozen times thousands of times, so each is parsed once.
+const minutesByTime: Record<string, number> = {};
+
 function toMinuteOfDay(time: string): number {
-  return Number(time.slice(0, -3)) * 60 + Number(time.slice(-2));
+  return (minutesByTime[time] ??= Number(time.slice(0, -3)) * 60 + Number(time.slice(-2)));
 }
 
 function toInterval({ open, close }: Hours): Interval {
@@ -77,11 +80,12 @@ function coversMinute(
   includesEnd: boolean,
 ): boolean {
   const { weekday } = day;
-  return getApplicableHours(schedule, day).some((hours) => {
-    if (hours.day !== weekday) return false;
+  for (const hours of getApplicableHours(schedule, day)) {
+    if (hours.day !== weekday) continue;
     const { start, end } = toInterval(hours);
-    return start <= minute && (includesEnd ? minute <= end : minute < end);
-  });
+    if (start <= minute && (includesEnd ? minute <= end : minute < end)) return true;
+  }
+  return false;
 }
 
 export function isOpen(schedule: Schedule, moment: Moment): boolean {

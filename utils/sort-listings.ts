@@ -2,7 +2,7 @@ import type { Coordinates } from '@/types/catalog';
 import type { Language } from '@/types/language';
 
 import type { Listing } from './catalog-index';
-import { findNearest, getDistanceMeters } from './distance';
+import { getShortestDistanceMeters } from './distance';
 import { getPlainName } from './localized-text';
 
 const collators: Partial<Record<Language, Intl.Collator>> = {};
@@ -24,7 +24,7 @@ export function sortByNearestBranch(listings: Listing[], origin: Coordinates): L
   return listings
     .map((listing) => ({
       listing,
-      distanceMeters: getDistanceMeters(origin, findNearest(listing.branches, origin)),
+      distanceMeters: getShortestDistanceMeters(listing.branches, origin),
     }))
     .sort((a, b) => a.distanceMeters - b.distanceMeters)
     .map(({ listing }) => listing);
