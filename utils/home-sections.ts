@@ -30,6 +30,18 @@ export function getHomeCategories({
   });
 }
 
+/** Starts each carousel with a place that starts no earlier one, so that Home does not repeat. */
+function varyLeadingPlaces(sections: HomeSection[]): HomeSection[] {
+  const leadingListings = new Set<Listing>();
+  return sections.map((section) => {
+    const leadingListing = section.listings.find((listing) => !leadingListings.has(listing));
+    if (!leadingListing) return section;
+    leadingListings.add(leadingListing);
+    const otherListings = section.listings.filter((listing) => listing !== leadingListing);
+    return { ...section, listings: [leadingListing, ...otherListings] };
+  });
+}
+
 /** A carousel for each collection that has places or, in a catalog without any, for each category. */
 export function buildHomeSections(catalogIndex: CatalogIndex): HomeSection[] {
   const { catalog, listings } = catalogIndex;
@@ -40,7 +52,7 @@ export function buildHomeSections(catalogIndex: CatalogIndex): HomeSection[] {
       listings: findTopListings(listings, ({ place }) => place.collectionIds.includes(tag.id)),
     }))
     .filter((section) => section.listings.length > 0);
-  if (collectionSections.length > 0) return collectionSections;
+  if (collectionSections.length > 0) return varyLeadingPlaces(collectionSections);
 
   return getHomeCategories(catalogIndex).map(({ category: tag }) => ({
     type: 'category',

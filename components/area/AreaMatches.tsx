@@ -6,6 +6,7 @@ import { useCatalog } from '@/hooks/useCatalog';
 import { useLocalization } from '@/hooks/useLocalization';
 import { filterAreasByName } from '@/utils/districts';
 import { sortByCount } from '@/utils/filter-counts';
+import { formatNameWithAlias } from '@/utils/format-alias';
 
 import { type AreaChoice, AreaRow } from './AreaRow';
 
@@ -19,7 +20,8 @@ interface AreaMatchesProps {
 /** The districts and governorates whose name has `text` in it. */
 export function AreaMatches({ text, choice }: AreaMatchesProps): ReactElement {
   const { catalog, governoratesById } = useCatalog();
-  const { t, getName } = useLocalization();
+  const localization = useLocalization();
+  const { t, getName } = localization;
   const governorates = filterAreasByName(catalog.governorates, text);
   const districts = sortByCount(filterAreasByName(catalog.districts, text), choice.counts.district);
 
@@ -39,7 +41,7 @@ export function AreaMatches({ text, choice }: AreaMatchesProps): ReactElement {
           <AreaRow
             key={district.id}
             area={{ key: 'district', value: district.id }}
-            title={getName(district)}
+            title={formatNameWithAlias(district, text, localization)}
             description={governorate && t('area.governorate', { name: getName(governorate) })}
             choice={choice}
           />

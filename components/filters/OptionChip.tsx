@@ -2,14 +2,14 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PriceLevel } from '@/components/place/PriceLevel';
+import { PriceDots } from '@/components/place/PriceLevel';
 import { Chip } from '@/components/ui/Chip';
 import { joinDetails } from '@/utils/localized-text';
 
 interface OptionChipProps {
   label: string;
   icon?: LucideIcon;
-  /** Shown in place of the label, which screen readers still get. */
+  /** Drawn as dots after the label. */
   priceLevel?: number;
   count?: number;
   role?: 'checkbox' | 'radio';
@@ -32,9 +32,9 @@ export function OptionChip({
       role={role}
       aria-checked={isSelected}
       aria-label={joinDetails([label, count !== undefined && t('common.placeCount', { count })])}
-      label={priceLevel ? undefined : label}
+      label={label}
       icon={icon}
-      renderAccessory={(color) => priceLevel && <PriceLevel level={priceLevel} color={color} />}
+      renderAccessory={(color) => priceLevel && <PriceDots level={priceLevel} color={color} />}
       count={count}
       variant={isSelected ? 'filled' : 'outlined'}
       onPress={onPress}

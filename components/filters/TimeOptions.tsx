@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { Row } from '@/components/ui/Row';
 import { SPACING } from '@/constants/design-tokens';
-import { useFilterLabel } from '@/hooks/useFilterLabel';
 import type { FilterControls } from '@/hooks/useFilters';
 import type { FilterCounter } from '@/utils/filter-counts';
 import { getGroupSelections } from '@/utils/filter-groups';
@@ -21,7 +20,6 @@ interface TimeOptionsProps {
 export function TimeOptions({ controls, counter }: TimeOptionsProps): ReactElement {
   const { t } = useTranslation();
   const timeFilters = getGroupSelections(controls.selections, 'time');
-  const timeLabel = useFilterLabel(timeFilters);
   const chosenTime = getChosenTime(timeFilters);
   const counts = useMemo(() => counter.countTimes(), [counter]);
   const [isPickerOpen, setIsPickerOpen] = useState(chosenTime !== undefined);
@@ -51,9 +49,9 @@ export function TimeOptions({ controls, counter }: TimeOptionsProps): ReactEleme
         />
         <OptionChip
           role="radio"
-          label={chosenTime !== undefined && timeLabel ? timeLabel : t('filters.openAt')}
+          label={t('filters.openAt')}
           isSelected={chosenTime !== undefined}
-          onPress={() => setIsPickerOpen(!isPickerOpen)}
+          onPress={() => setIsPickerOpen(true)}
         />
       </Row>
       {isPickerOpen && (

@@ -99,7 +99,7 @@ export function MapScreen({
         onMapPress={clearSelection}
       />
       <View style={[styles.overlay, { top: safeArea.top }]}>
-        <Row wraps style={styles.controls}>
+        <Row style={styles.controls}>
           {isPushed && <BackButton />}
           {controls}
         </Row>

@@ -1,11 +1,13 @@
 import { type ReactElement, useMemo } from 'react';
 
 import { useCatalog } from '@/hooks/useCatalog';
+import { useLocalization } from '@/hooks/useLocalization';
 import { useMarkerLabels } from '@/hooks/useMarkerLabels';
 import type { Listing } from '@/utils/catalog-index';
 import { buildBranchPins, buildMapMarkers } from '@/utils/map-markers';
 
 import { MapScreen } from './MapScreen';
+import { MapTitle } from './MapTitle';
 
 interface PlaceMapProps {
   listing: Listing;
@@ -14,6 +16,7 @@ interface PlaceMapProps {
 /** The map of one place: its branches or, for a mall, its badge with the Mall sheet open. */
 export function PlaceMap({ listing }: PlaceMapProps): ReactElement {
   const catalogIndex = useCatalog();
+  const { getName } = useLocalization();
   const labels = useMarkerLabels();
 
   const markers = useMemo(() => {
@@ -29,6 +32,7 @@ export function PlaceMap({ listing }: PlaceMapProps): ReactElement {
       fittedPoints={markers}
       initialMarker={markers.length === 1 ? markers[0] : undefined}
       isPushed
+      controls={<MapTitle title={getName(listing.place)} />}
     />
   );
 }

@@ -81,7 +81,7 @@ export const PlaceRow = memo<PlaceRowProps>(PlaceRowContent, areListingPropsEqua
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, gap: 10, padding: 10 },
-  main: { gap: 0 },
+  main: { columnGap: 0 },
   link: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   photo: { width: 84, height: 84, borderRadius: RADII.thumbnail },
   text: { flex: 1, paddingEnd: SPACING.xs },

@@ -8,34 +8,44 @@ import { PRICE_LEVELS } from '@/constants/catalog';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { formatPriceLevel } from '@/utils/format-place';
 
-interface PriceLevelProps {
+interface PriceDotsProps {
   level: number;
-  color?: string;
+  color: string;
 }
 
-/** "KD" and four dots, of which `level` are solid. */
-export function PriceLevel({ level, color }: PriceLevelProps): ReactElement {
-  const { t } = useTranslation();
-  const { colors } = useAppTheme();
-  const backgroundColor = color ?? colors.onSurfaceVariant;
+/** Four dots, of which `level` are solid. */
+export function PriceDots({ level, color }: PriceDotsProps): ReactElement {
   return (
-    <Row accessible role="img" aria-label={formatPriceLevel(level, t)} style={styles.price}>
-      <AppText variant="caption" color={backgroundColor} style={styles.currency}>
-        {t('price.currency')}
-      </AppText>
+    <View style={styles.dots}>
       {PRICE_LEVELS.map((dotLevel) => (
         <View
           key={dotLevel}
-          style={[styles.dot, { backgroundColor }, dotLevel > level && styles.faded]}
+          style={[styles.dot, { backgroundColor: color }, dotLevel > level && styles.faded]}
         />
       ))}
+    </View>
+  );
+}
+
+interface PriceLevelProps {
+  level: number;
+}
+
+export function PriceLevel({ level }: PriceLevelProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  return (
+    <Row gap="xs" accessible role="img" aria-label={formatPriceLevel(level, t)}>
+      <AppText variant="caption" isSecondary>
+        {t('price.currency')}
+      </AppText>
+      <PriceDots level={level} color={colors.onSurfaceVariant} />
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  price: { gap: 2 },
-  currency: { marginEnd: 2 },
+  dots: { flexDirection: 'row', gap: 2 },
   dot: { width: 6, height: 6, borderRadius: 3 },
   faded: { opacity: 0.25 },
 });

@@ -49,7 +49,13 @@ export const SuggestionList = memo(function SuggestionList({
         type === 'place' ? (
           <PlaceSuggestion key={`${type}:${id}`} placeId={id} dish={dish} onOpen={handleOpen} />
         ) : (
-          <TagSuggestion key={`${type}:${id}`} type={type} id={id} onOpen={handleOpen} />
+          <TagSuggestion
+            key={`${type}:${id}`}
+            type={type}
+            id={id}
+            query={query}
+            onOpen={handleOpen}
+          />
         ),
       )}
       <Button

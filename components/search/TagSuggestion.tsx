@@ -8,6 +8,7 @@ import { useFilteredListings } from '@/hooks/useFilteredListings';
 import { useLocalization } from '@/hooks/useLocalization';
 import { openResults } from '@/services/navigation';
 import type { Tag } from '@/types/catalog';
+import { formatNameWithAlias } from '@/utils/format-alias';
 import { joinDetails } from '@/utils/localized-text';
 import type { SuggestionType } from '@/utils/search';
 
@@ -24,13 +25,20 @@ const LOOKUP_NAMES = {
 interface TagSuggestionProps {
   type: Exclude<SuggestionType, 'place'>;
   id: string;
+  query: string;
   onOpen: () => void;
 }
 
 /** A suggestion that opens Results. */
-export function TagSuggestion({ type, id, onOpen }: TagSuggestionProps): ReactElement | null {
+export function TagSuggestion({
+  type,
+  id,
+  query,
+  onOpen,
+}: TagSuggestionProps): ReactElement | null {
   const catalogIndex = useCatalog();
-  const { t, getName } = useLocalization();
+  const localization = useLocalization();
+  const { t, getName } = localization;
   const filters = useMemo(() => [{ key: type, value: id }], [type, id]);
   const count = useFilteredListings(filters).length;
   const tag: Tag | undefined = catalogIndex[LOOKUP_NAMES[type]].get(id);
@@ -47,7 +55,7 @@ export function TagSuggestion({ type, id, onOpen }: TagSuggestionProps): ReactEl
   return (
     <SuggestionRow
       thumbnail={<IconTile icon={icon} size={THUMBNAIL_SIZE} />}
-      title={getName(tag)}
+      title={formatNameWithAlias(tag, query, localization)}
       description={joinDetails([formatType(), t('common.placeCount', { count })])}
       onPress={() => {
         onOpen();

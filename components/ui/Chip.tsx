@@ -44,7 +44,13 @@ export function Chip({
   return (
     <Touchable
       {...touchableProps}
-      style={[styles.chip, variantStyle, isDimmed && styles.dimmed, style]}
+      style={[
+        styles.chip,
+        variantStyle,
+        isDimmed && styles.dimmed,
+        touchableProps.disabled && styles.disabled,
+        style,
+      ]}
     >
       {icon && <Icon source={icon} size={16} color={color} />}
       {label !== undefined && (
@@ -79,5 +85,6 @@ const styles = StyleSheet.create({
     borderColor: 'transparent',
   },
   dimmed: { borderStyle: 'dashed' },
+  disabled: { opacity: 0.45 },
   label: { flexShrink: 1 },
 });

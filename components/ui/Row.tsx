@@ -10,7 +10,15 @@ interface RowProps extends ViewProps {
 
 export function Row({ gap = 'sm', wraps, style, ...viewProps }: RowProps): ReactElement {
   return (
-    <View {...viewProps} style={[styles.row, { gap: SPACING[gap] }, wraps && styles.wrap, style]} />
+    <View
+      {...viewProps}
+      style={[
+        styles.row,
+        { rowGap: SPACING[gap], columnGap: SPACING[gap] },
+        wraps && styles.wrap,
+        style,
+      ]}
+    />
   );
 }
 

@@ -12,9 +12,9 @@ import { CATALOG_SERVER_PORT } from '../server/port';
 import { previewCatalogCache } from './catalog-cache';
 import { previewLocationService } from './location';
 import { getSetting } from './settings';
+import { imitateTouchScreen } from './touch-screen';
 
-// A phone draws no focus ring around a text field.
-document.head.insertAdjacentHTML('beforeend', '<style>input { outline: none }</style>');
+imitateTouchScreen();
 
 const services: AppServices = {
   catalogUrl:
