@@ -1,16 +1,17 @@
 import { createInstance } from 'i18next';
-import type { Browser, Page } from 'playwright-core';
+import type { Page } from 'playwright-core';
 
 import ar from '@/locales/ar.json';
 import en from '@/locales/en.json';
 import type { Language } from '@/types/language';
 import { getPlainName } from '@/utils/localized-text';
 
+import type { BrowserSession } from '../browser/session';
+import { waitUntilIdle } from '../browser/wait-until-idle';
 import { buildStorageScript } from './browser-storage';
 import type { Scene, SceneContext, Subjects } from './scene';
 
 const THURSDAY_EVENING = '2027-01-14T21:10:00+03:00';
-const ANIMATION_MS = 700;
 const TIMEOUT_MS = 60_000;
 const SMALL_PHONE = { height: 568, insets: { top: 20, bottom: 0 } };
 const LARGE_PHONE = { height: 844, insets: { top: 47, bottom: 34 } };
@@ -28,10 +29,7 @@ export interface Shot {
   outputPath: string;
 }
 
-export interface Environment {
-  browser: Browser;
-  previewUrl: string;
-  catalogUrl: string;
+export interface Environment extends BrowserSession {
   subjects: Subjects;
 }
 
@@ -45,8 +43,9 @@ function areVisibleImagesLoaded(): boolean {
 }
 
 async function waitUntilSettled(page: Page): Promise<void> {
+  await waitUntilIdle(page);
   await page.waitForFunction(areVisibleImagesLoaded);
-  await page.waitForTimeout(ANIMATION_MS);
+  await waitUntilIdle(page);
 }
 
 function createSceneContext(page: Page, language: Language, subjects: Subjects): SceneContext {
@@ -62,7 +61,7 @@ function createSceneContext(page: Page, language: Language, subjects: Subjects):
       await waitUntilSettled(page);
     },
     async scrollDown(distance) {
-      await page.mouse.move(8, 400);
+      await page.mouse.move(24, 400);
       await page.mouse.wheel(0, distance);
     },
   };
@@ -106,7 +105,6 @@ export async function captureShot(shot: Shot, environment: Environment): Promise
     await waitUntilSettled(page);
     if (scene.act) {
       await scene.act(createSceneContext(page, language, subjects));
-      await page.waitForTimeout(ANIMATION_MS);
       await waitUntilSettled(page);
     }
     await page.screenshot({ path: shot.outputPath });

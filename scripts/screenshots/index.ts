@@ -1,25 +1,19 @@
-import type { AddressInfo } from 'node:net';
 import { availableParallelism } from 'node:os';
 import path from 'node:path';
 
-import { chromium } from 'playwright-core';
-
-import { startCatalogServer } from '@/dev/server/catalog-server';
 import { fetchCatalog } from '@/services/catalog/feed-client';
 import type { Catalog } from '@/types/catalog';
 import { buildCatalogIndex } from '@/utils/catalog-index';
 
+import { runBrowserSession } from '../browser/session';
 import { BROWSE_SCENES } from './browse-scenes';
 import { captureShot, type Environment, type Shot } from './capture';
-import { findChromium, type Options, parseOptions } from './options';
+import { type Options, parseOptions } from './options';
 import { PLACE_SCENES } from './place-scenes';
-import { exportPreview, startPreviewServer } from './preview-server';
 import type { Subjects } from './scene';
 import { TAB_SCENES } from './tab-scenes';
 
-const PREVIEW_DIRECTORY = path.resolve('dev/dist');
 const MAX_CONCURRENT_PAGES = 6;
-const CHROMIUM_ARGUMENTS = ['--disable-gpu', '--disable-quic', '--disable-background-networking'];
 
 function pickSubjects(catalog: Catalog): Subjects {
   const { listings } = buildCatalogIndex(catalog);
@@ -73,35 +67,15 @@ async function captureShots(shots: Shot[], environment: Environment): Promise<nu
 
 async function takeScreenshots(): Promise<void> {
   const options = parseOptions();
-  const executablePath = findChromium();
-  exportPreview(PREVIEW_DIRECTORY);
+  const serverOptions = { feedDirectory: options.feed, photoDirectory: options.photos };
 
-  const catalogServer = await startCatalogServer({
-    port: 0,
-    host: '127.0.0.1',
-    feedDirectory: options.feed,
-    photoDirectory: options.photos,
-  });
-  const previewServer = await startPreviewServer(PREVIEW_DIRECTORY);
-  const browser = await chromium.launch({ executablePath, args: CHROMIUM_ARGUMENTS });
-
-  try {
-    const subjects = pickSubjects(await fetchCatalog(catalogServer.url, 0));
+  await runBrowserSession(serverOptions, async (session) => {
+    const subjects = pickSubjects(await fetchCatalog(session.catalogUrl, 0));
     const shots = listShots(options, subjects);
-    const previewUrl = `http://127.0.0.1:${(previewServer.address() as AddressInfo).port}`;
-    const failureCount = await captureShots(shots, {
-      browser,
-      previewUrl,
-      catalogUrl: catalogServer.url,
-      subjects,
-    });
+    const failureCount = await captureShots(shots, { ...session, subjects });
     console.log(`screenshots: ${shots.length - failureCount} passed, ${failureCount} failed`);
     if (failureCount > 0) process.exitCode = 1;
-  } finally {
-    await browser.close();
-    previewServer.close();
-    await catalogServer.close();
-  }
+  });
 }
 
 takeScreenshots().catch((error: Error) => {

@@ -1,10 +1,6 @@
-import { existsSync } from 'node:fs';
-import path from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { z } from 'zod';
-
-const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 const optionsSchema = z.object({
   only: z.string().optional(),
@@ -35,14 +31,4 @@ export function parseOptions(): Options {
   const result = optionsSchema.safeParse(values);
   if (!result.success) throw new Error(z.prettifyError(result.error));
   return result.data;
-}
-
-export function findChromium(): string {
-  const candidates = (process.env.PATH ?? '')
-    .split(path.delimiter)
-    .flatMap((directory) => CHROMIUM_NAMES.map((name) => path.join(directory, name)));
-  const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
-  if (!executablePath)
-    throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
-  return executablePath;
 }
