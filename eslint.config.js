@@ -23,7 +23,7 @@ const layerZones = LAYERS.slice(1).map((layer, index) => ({
 const missingInHermes = { message: 'Hermes does not implement this.' };
 
 module.exports = defineConfig([
-  { ignores: ['dist', 'ios', 'android', '**/.expo', 'dev/ios', 'dev/android'] },
+  { ignores: ['**/dist', 'ios', 'android', '**/.expo', 'dev/ios', 'dev/android'] },
   expoConfig,
   {
     settings: { 'import/resolver': { typescript: true } },
