@@ -42,7 +42,8 @@ async function updateGeocodedNames(service: LocationService, exact: Coordinates)
   const names = await withTimeout(service.getAreaNames(position), GEOCODER_TIMEOUT_MS).catch(
     () => [],
   );
-  useLocationStore.setState({ geocoded: { position, names } });
+  const hasMoved = !isSamePosition(useLocationStore.getState().position, exact);
+  if (!hasMoved) useLocationStore.setState({ geocoded: { position, names } });
 }
 
 async function updatePosition(service: LocationService): Promise<void> {
@@ -58,22 +59,27 @@ async function updatePosition(service: LocationService): Promise<void> {
   if (status === 'granted') await updateGeocodedNames(service, position);
 }
 
+function clearPosition(status: LocationStatus): void {
+  useLocationStore.setState({ status, isLocating: false, position: null, geocoded: null });
+}
+
+let latestUpdateId = 0;
+
 async function updateLocation(
   service: LocationService,
   pendingPermission: Promise<LocationPermission>,
 ): Promise<void> {
+  const permission = await pendingPermission.catch(() => 'unavailable' as const);
+  const updateId = ++latestUpdateId;
+  if (permission !== 'granted') return clearPosition(permission);
+
+  useLocationStore.setState({ isLocating: true });
+  // Updates can overlap, and the timeout of an earlier one must not undo a later one.
   try {
-    const permission = await pendingPermission;
-    if (permission === 'granted') {
-      useLocationStore.setState({ isLocating: true });
-      await updatePosition(service);
-    } else {
-      useLocationStore.setState({ status: permission, position: null, geocoded: null });
-    }
+    await updatePosition(service);
+    if (updateId === latestUpdateId) useLocationStore.setState({ isLocating: false });
   } catch {
-    useLocationStore.setState({ status: 'unavailable', position: null, geocoded: null });
-  } finally {
-    useLocationStore.setState({ isLocating: false });
+    if (updateId === latestUpdateId) clearPosition('unavailable');
   }
 }
 
