@@ -33,7 +33,8 @@ function measureScrollFromLeft(): void {
   });
   Object.defineProperty(HTMLDivElement.prototype, 'scroll', {
     value(this: Element, options: ScrollToOptions) {
-      this.scrollTo({ ...options, left: (options.left ?? 0) - getRange(this) });
+      const left = (options.left ?? 0) - getRange(this);
+      Reflect.apply(Element.prototype.scroll, this, [{ ...options, left }]);
     },
   });
 }
