@@ -26,7 +26,7 @@ export interface PersistedStore<Data> {
   update: (change: Change<Data>) => Promise<boolean>;
 }
 
-const envelopeSchema = z.object({ version: z.number(), state: z.unknown() });
+const envelopeSchema = z.object({ version: z.number(), state: z.unknown().optional() });
 
 /** An array schema that skips invalid entries instead of failing. */
 export function createEntriesSchema<Entry>(entrySchema: z.ZodType<Entry>): z.ZodType<Entry[]> {
@@ -75,6 +75,7 @@ export function createPersistedStore<Data>({
       if (isHydrated) return;
       const data = pendingChanges.reduce<Data>((current, change) => change(current), storedData);
       useStore.setState({ data, isHydrated: true, pendingChanges: [] });
+      if (pendingChanges.length > 0) await writeData();
     } catch (error) {
       console.warn(`Could not read ${storageKey}`, error);
     }

@@ -11,8 +11,8 @@ const { useStore, hydrate, update } = createPersistedStore({
   storageKey: 'zwara.recent',
   version: 1,
   schema: z.object({
-    views: createEntriesSchema(z.object({ placeId: z.string(), viewedAt: z.number() })),
-    queries: createEntriesSchema(z.object({ text: z.string(), at: z.number() })),
+    views: createEntriesSchema(z.object({ placeId: z.string(), viewedAt: z.number() })).catch([]),
+    queries: createEntriesSchema(z.object({ text: z.string(), at: z.number() })).catch([]),
   }),
   initialData: { views: [], queries: [] },
 });
