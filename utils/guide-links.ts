@@ -1,6 +1,7 @@
 const APP_SCHEME = 'zwara';
 const HOME_PATH = '/';
-const URL_PARTS = /^([a-z][a-z\d+.-]*):\/\/([^/?#]*)([^?#]*)/i;
+/** Captures the scheme, the host without its port, and the path. */
+const URL_PARTS = /^([a-z][a-z\d+.-]*):(?:\/\/([^/?#]*?)(?::\d+)?(?=[/?#]|$))?([^?#]*)/i;
 const PLACE_PATH = /^\/*(?:(?:ar|en)\/)?place\/([^/]+)\/*$/;
 
 export function getPlacePath(slug: string): string {
