@@ -18,8 +18,10 @@ const NODE_TEST_PATTERN = '/__tests__/(utils|locales|constants|config|dev|script
 
 const moduleNameMapper = {
   '^@/(.*)$': '<rootDir>/$1',
-  // Metro uses this entry too. The CommonJS build's worklets capture all of react-native.
+  // Metro bundles the source of these two. Babel cannot compile the worklets of their CommonJS builds.
   '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src',
+  '^react-native-gesture-handler/ReanimatedSwipeable$':
+    '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
   '^lucide-react-native/icons/(.*)$':
     '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1',
 };

@@ -1,4 +1,5 @@
 import { getGuideHost } from '@/constants/config';
+import { waitForNavigator } from '@/stores/navigator-store';
 import { consumeIgnoreInitialLinkFlag } from '@/stores/reload-store';
 import { resolveIncomingLink } from '@/utils/guide-links';
 
@@ -11,6 +12,7 @@ interface SystemLink {
 export async function redirectSystemPath({ path, initial }: SystemLink): Promise<string> {
   try {
     if (initial && (await consumeIgnoreInitialLinkFlag())) return '/';
+    if (!initial) await waitForNavigator();
     return resolveIncomingLink(path, getGuideHost());
   } catch {
     return '/';

@@ -46,7 +46,8 @@ export function useAppStartup(): boolean {
       if (state !== 'active') return;
       updateClock();
       void refreshLocation(location);
-      void applyLanguage(direction, 'foreground');
+      // Reads only a store whose earlier read failed.
+      void hydrateStores().then(() => applyLanguage(direction, 'foreground'));
     });
     return () => subscription.remove();
   }, [direction, location, isLanguageApplied]);

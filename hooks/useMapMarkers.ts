@@ -15,7 +15,8 @@ interface MapMarkers {
   fittedPoints: Coordinates[];
 }
 
-export function useMapMarkers(filters: Filter[]): MapMarkers {
+/** Without filters, the camera shows the urban area unless `isAlwaysFitted`. */
+export function useMapMarkers(filters: Filter[], isAlwaysFitted: boolean): MapMarkers {
   const catalogIndex = useCatalog();
   const labels = useMarkerLabels();
   const now = useFilterTime(filters);
@@ -24,7 +25,7 @@ export function useMapMarkers(filters: Filter[]): MapMarkers {
     [catalogIndex, filters, now, labels],
   );
 
-  const currentFit = { filters, points: filters.length > 0 ? markers : [] };
+  const currentFit = { filters, points: isAlwaysFitted || filters.length > 0 ? markers : [] };
   const [fit, setFit] = useState(currentFit);
   if (fit.filters !== filters) setFit(currentFit);
 

@@ -7,8 +7,10 @@ const loggedFields = new Set<string>();
 /** Falls back to English, and logs that once for each `field`. */
 function selectText(language: Language, english: string, arabic: string, field: string): string {
   if (language === 'en') return english;
-  if (arabic === '' && english !== '' && !loggedFields.has(field)) {
-    loggedFields.add(field);
+  // Ids repeat across record types, so the English text is part of the key.
+  const fieldKey = `${field} ${english}`;
+  if (arabic === '' && english !== '' && !loggedFields.has(fieldKey)) {
+    loggedFields.add(fieldKey);
     console.warn(`${field} is empty; showing the English text`);
   }
   return arabic || english;

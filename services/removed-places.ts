@@ -1,3 +1,4 @@
+import { updatePrefs, usePrefsStore } from '@/stores/prefs-store';
 import { removeRecentViews } from '@/stores/recent-store';
 import { removeSavedPlaces } from '@/stores/saved-store';
 import type { Catalog } from '@/types/catalog';
@@ -7,7 +8,12 @@ import type { Catalog } from '@/types/catalog';
  * one mistaken version deletes nothing.
  */
 export async function deleteRemovedPlaces(previous: Catalog, next: Catalog): Promise<void> {
-  if (next.version <= previous.version) return;
+  const { lastCatalogVersion = previous.version } = usePrefsStore.getState().data;
+  await updatePrefs({ lastCatalogVersion: next.version });
+
+  // A version after `previous` was shown but not cached, and the visitor may have saved from it.
+  const hasSkippedVersion = previous.version < lastCatalogVersion;
+  if (next.version <= previous.version || hasSkippedVersion) return;
 
   const listedPlaceIds = new Set([...previous.places, ...next.places].map((place) => place.id));
   const isRemoved = (placeId: string): boolean => !listedPlaceIds.has(placeId);

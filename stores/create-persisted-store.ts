@@ -69,9 +69,11 @@ export function createPersistedStore<Data>({
   }
 
   async function hydrate(): Promise<void> {
+    if (useStore.getState().isHydrated) return;
     try {
       const storedData = await readData();
       const { isHydrated, pendingChanges } = useStore.getState();
+      // A concurrent read finished first, and memory may have changed since.
       if (isHydrated) return;
       const data = pendingChanges.reduce<Data>((current, change) => change(current), storedData);
       useStore.setState({ data, isHydrated: true, pendingChanges: [] });

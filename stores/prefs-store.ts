@@ -5,6 +5,8 @@ import { createPersistedStore } from './create-persisted-store';
 const prefsSchema = z.object({
   language: z.enum(['system', 'ar', 'en']).catch('system'),
   lastDistrictId: z.string().optional().catch(undefined),
+  /** The last version downloaded, which is ahead of the cache if it could not be written. */
+  lastCatalogVersion: z.number().optional().catch(undefined),
 });
 
 export type Prefs = z.infer<typeof prefsSchema>;

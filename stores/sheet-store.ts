@@ -1,11 +1,17 @@
 import { create } from 'zustand';
 
-/** While a sheet is open, the screen behind it is hidden from screen readers. */
-export const useSheetStore = create(() => ({ openSheetCount: 0 }));
+interface SheetState {
+  /** From the bottom sheet to the top one. What a sheet covers is hidden from screen readers. */
+  openSheetIds: string[];
+}
+
+export const useSheetStore = create<SheetState>(() => ({ openSheetIds: [] }));
 
 /** Returns a function that registers the sheet as closed. */
-export function registerOpenSheet(): () => void {
-  useSheetStore.setState(({ openSheetCount }) => ({ openSheetCount: openSheetCount + 1 }));
+export function registerOpenSheet(sheetId: string): () => void {
+  useSheetStore.setState(({ openSheetIds }) => ({ openSheetIds: [...openSheetIds, sheetId] }));
   return () =>
-    useSheetStore.setState(({ openSheetCount }) => ({ openSheetCount: openSheetCount - 1 }));
+    useSheetStore.setState(({ openSheetIds }) => ({
+      openSheetIds: openSheetIds.filter((id) => id !== sheetId),
+    }));
 }

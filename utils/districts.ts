@@ -5,6 +5,8 @@ import { getDistanceMeters } from './distance';
 import { normalizeText } from './search';
 
 const MAX_CENTROID_DISTANCE_METERS = 5000;
+/** Districts abroad share names with Kuwait's, such as Rawda. */
+const MAX_NAMED_DISTANCE_METERS = 100_000;
 const ARTICLE = /(^| )(a[dlnrstz] |ال)/g;
 
 type Area = Named & { aliases?: string[] };
@@ -70,7 +72,10 @@ export function findCurrentDistrict(
     .sort((a, b) => a.distanceMeters - b.distanceMeters);
 
   for (const nameKey of geocodedNames.map(toNameKey)) {
-    const namedCandidate = candidates.find(({ nameKeys }) => nameKeys.includes(nameKey));
+    const namedCandidate = candidates.find(
+      ({ nameKeys, centroid, distanceMeters }) =>
+        nameKeys.includes(nameKey) && (!centroid || distanceMeters <= MAX_NAMED_DISTANCE_METERS),
+    );
     if (namedCandidate) return namedCandidate.district;
   }
   return candidates.find(({ distanceMeters }) => distanceMeters <= MAX_CENTROID_DISTANCE_METERS)

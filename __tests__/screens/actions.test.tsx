@@ -1,5 +1,3 @@
-import '@/test/mock-swipeable';
-
 import { screen } from '@testing-library/react-native';
 import { Platform, Share } from 'react-native';
 

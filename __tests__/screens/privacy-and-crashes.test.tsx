@@ -1,5 +1,3 @@
-import '@/test/mock-swipeable';
-
 import NetInfo from '@react-native-community/netinfo';
 import * as Sentry from '@sentry/react-native';
 import { screen } from '@testing-library/react-native';

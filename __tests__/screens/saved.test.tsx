@@ -1,5 +1,3 @@
-import '@/test/mock-swipeable';
-
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
@@ -231,6 +229,18 @@ describe('a place that leaves the guide', () => {
     const app = await launchWithOneOmission();
 
     await publishAndRelaunch(app, 3, []);
+
+    expect(await readSavedPlaceIds()).toEqual(['Sidra', 'Bunn']);
+  });
+
+  test('is kept when it came with a version that could not be cached', async () => {
+    const cachedCatalog = buildCatalog({ version: 1, places: [bunn] });
+    const app = await renderApp({ catalog: cachedCatalog, storage });
+    jest.spyOn(app.cache, 'write').mockRejectedValueOnce(new Error('No space left on device'));
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+    await publishAndRelaunch(app, 2, [sidra, bunn]);
+
+    await publishAndRelaunch(app, 3);
 
     expect(await readSavedPlaceIds()).toEqual(['Sidra', 'Bunn']);
   });

@@ -1,5 +1,3 @@
-import '@/test/mock-swipeable';
-
 import { screen } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
 

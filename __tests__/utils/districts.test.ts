@@ -64,6 +64,12 @@ describe('findCurrentDistrict', () => {
     );
   });
 
+  test('ignores a district abroad that has the same name', () => {
+    const jeddah = { lat: 21.56, lng: 39.16 };
+
+    expect(findCurrentDistrict(locations, jeddah, ['Jabriya'])).toBeUndefined();
+  });
+
   test('takes the nearest of two centroids within 5 km', () => {
     expect(findCurrentDistrict(locations, { lat: 29.33, lng: 48.06 }, [])?.id).toBe('salmiya');
   });

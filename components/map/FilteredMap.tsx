@@ -29,7 +29,7 @@ export function FilteredMap({ isPushed }: FilteredMapProps): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   const filters = isApplied ? controls.filters : NO_FILTERS;
-  const { markers, fittedPoints } = useMapMarkers(filters);
+  const { markers, fittedPoints } = useMapMarkers(filters, isPushed);
   const filterCount =
     getActiveGroups(controls.filters).length + getUngroupedFilters(controls.filters).length;
 

@@ -5,7 +5,7 @@ import BottomSheet, {
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import { useIsFocused } from 'expo-router';
-import { type ReactElement, type ReactNode, useEffect, useEffectEvent } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useId } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Portal } from 'react-native-paper';
@@ -14,7 +14,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GUTTER, OVERLAY_COLORS, RADII, SPACING } from '@/constants/design-tokens';
 import { useAppTheme } from '@/hooks/useAppTheme';
-import { registerOpenSheet } from '@/stores/sheet-store';
+import { registerOpenSheet, useSheetStore } from '@/stores/sheet-store';
 
 import { Gradient } from './Gradient';
 
@@ -72,8 +72,13 @@ function OpenSheet({
   const bottomPadding = { paddingBottom: Math.max(insets.bottom, SPACING.lg) };
   const handleColor = isNight ? OVERLAY_COLORS.text : colors.onSurface;
 
+  const sheetId = useId();
+  const isCovered = useSheetStore(({ openSheetIds }) =>
+    openSheetIds.slice(0, -1).includes(sheetId),
+  );
+  useEffect(() => registerOpenSheet(sheetId), [sheetId]);
+
   const close = useEffectEvent(onClose);
-  useEffect(() => registerOpenSheet(), []);
   useEffect(() => {
     Keyboard.dismiss();
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
@@ -85,6 +90,7 @@ function OpenSheet({
 
   return (
     <Animated.View
+      aria-hidden={isCovered}
       exiting={FadeOut.duration(150)}
       onAccessibilityEscape={onClose}
       style={styles.container}

@@ -5,8 +5,9 @@ async function openTopCategory({ catalog, topPlace, getName, press }: SceneConte
   if (category) await press(getName(category));
 }
 
-async function openAreaSheet({ page }: SceneContext): Promise<void> {
-  await page.getByRole('button').first().click();
+/** The area chip's name varies, and it is the first button of Home. */
+async function openAreaSheet({ press }: SceneContext): Promise<void> {
+  await press('');
 }
 
 function createGroupSheetScene(group: 'cuisine' | 'time' | 'price'): Scene {

@@ -12,13 +12,13 @@ function getMallPath({ catalog }: Subjects): string | undefined {
 
 export const PLACE_SCENES: Scene[] = [
   { name: 'place', path: getTopPlacePath, hasHistory: true },
-  { name: 'place-hours', path: getTopPlacePath, act: ({ scrollDown }) => scrollDown(760) },
+  { name: 'place-hours', path: getTopPlacePath, act: ({ scrollDown }) => scrollDown(560) },
   { name: 'place-end', path: getTopPlacePath, act: ({ scrollDown }) => scrollDown(5000) },
   {
     name: 'place-ramadan',
     path: getTopPlacePath,
     time: '2027-03-06T20:30:00+03:00',
-    act: ({ scrollDown }) => scrollDown(760),
+    act: ({ scrollDown }) => scrollDown(560),
   },
   {
     name: 'place-hours-unknown',
