@@ -22,6 +22,8 @@ export interface MapViewProps {
   /** The height of the controls that cover the top and bottom of the map, in points. */
   insets: { top: number; bottom: number };
   isDark: boolean;
+  /** False while another screen or tab covers the map. */
+  isVisible: boolean;
   getClusterLabel: (placeCount: number) => string;
   onMarkerPress: (marker: MapMarker) => void;
   /** Called for markers that share a coordinate, which no zoom level separates. */

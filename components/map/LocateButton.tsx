@@ -5,10 +5,8 @@ import { StyleSheet } from 'react-native';
 
 import { RoundButton } from '@/components/ui/RoundButton';
 import { FLOATING_SHADOW } from '@/constants/design-tokens';
-import { useLocationAction } from '@/hooks/useLocationAction';
-import { useServices } from '@/hooks/useServices';
-import { requestLocation, useLocationStore } from '@/stores/location-store';
-import { showMessage } from '@/stores/message-store';
+import { useLocateUser } from '@/hooks/useLocateUser';
+import { useLocationStore } from '@/stores/location-store';
 import type { Coordinates } from '@/types/catalog';
 
 interface LocateButtonProps {
@@ -17,27 +15,8 @@ interface LocateButtonProps {
 
 export function LocateButton({ onLocate }: LocateButtonProps): ReactElement {
   const { t } = useTranslation();
-  const { location } = useServices();
   const isLocating = useLocationStore((state) => state.isLocating);
-  const runLocationAction = useLocationAction();
-
-  async function locate(): Promise<void> {
-    const knownPosition = useLocationStore.getState().position;
-    if (knownPosition) onLocate(knownPosition);
-
-    await requestLocation(location);
-    const { position, status } = useLocationStore.getState();
-    if (position) {
-      if (position !== knownPosition) onLocate(position);
-    } else if (status === 'denied') {
-      showMessage({
-        text: t('map.locationDenied'),
-        action: { label: t('settings.title'), onPress: runLocationAction },
-      });
-    } else {
-      showMessage({ text: t('location.prompts.unavailable') });
-    }
-  }
+  const locateUser = useLocateUser(onLocate);
 
   return (
     <RoundButton
@@ -46,7 +25,7 @@ export function LocateButton({ onLocate }: LocateButtonProps): ReactElement {
       icon={LocateFixed}
       variant={isLocating ? 'tonal' : 'outlined'}
       style={styles.button}
-      onPress={locate}
+      onPress={locateUser}
     />
   );
 }

@@ -11,11 +11,7 @@ import { useFilteredListings } from '@/hooks/useFilteredListings';
 import { useLocalization } from '@/hooks/useLocalization';
 import { getAddress } from '@/services/catalog-text';
 import type { Filter } from '@/types/filters';
-import { type Listing, narrowListings } from '@/utils/catalog-index';
-
-function findInsideMall(listings: Listing[], mallId: string): Listing[] {
-  return narrowListings(listings, (branch) => branch.mallId === mallId);
-}
+import { findInsideMall } from '@/utils/catalog-index';
 
 interface MallPlacesProps {
   mallId: string;

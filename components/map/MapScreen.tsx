@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { type ReactElement, type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -50,6 +51,7 @@ export function MapScreen({
   const { t } = useTranslation();
   const { MapView } = useServices();
   const { dark } = useAppTheme();
+  const isFocused = useIsFocused();
   const safeArea = useSafeAreaInsets();
   const position = useLocationStore((state) => state.position);
   const chosenMoment = useChosenMoment(filters);
@@ -62,8 +64,12 @@ export function MapScreen({
   const clearSelection = useCallback(() => setSelectedId(undefined), []);
 
   // The locate button overrides the camera until `fittedPoints` changes.
-  const [override, setOverride] = useState<{ replaces: Coordinates[]; targets: Coordinates[] }>();
-  const cameraTargets = override?.replaces === fittedPoints ? override.targets : fittedPoints;
+  const [cameraOverride, setCameraOverride] = useState<{
+    overriddenPoints: Coordinates[];
+    targets: Coordinates[];
+  }>();
+  const cameraTargets =
+    cameraOverride?.overriddenPoints === fittedPoints ? cameraOverride.targets : fittedPoints;
 
   const getClusterLabel = useCallback(
     (count: number) => t('map.cluster', { places: t('common.placeCount', { count }) }),
@@ -93,6 +99,7 @@ export function MapScreen({
         userPosition={position}
         insets={{ top: safeArea.top + CONTROLS_HEIGHT, bottom: bottomInset }}
         isDark={dark}
+        isVisible={isFocused}
         getClusterLabel={getClusterLabel}
         onMarkerPress={selectMarker}
         onCoincidentMarkersPress={setListedMarkers}
@@ -108,7 +115,9 @@ export function MapScreen({
       </View>
       <View style={[styles.overlay, styles.bottomOverlay, { bottom: bottomInset }]}>
         <LocateButton
-          onLocate={(target) => setOverride({ replaces: fittedPoints, targets: [target] })}
+          onLocate={(target) =>
+            setCameraOverride({ overriddenPoints: fittedPoints, targets: [target] })
+          }
         />
         {selectedPin && <MarkerPreview marker={selectedPin} chosenMoment={chosenMoment} />}
       </View>

@@ -4,7 +4,7 @@ import { useCatalog } from '@/hooks/useCatalog';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useMarkerLabels } from '@/hooks/useMarkerLabels';
 import type { Listing } from '@/utils/catalog-index';
-import { buildBranchPins, buildMapMarkers } from '@/utils/map-markers';
+import { buildPlaceMarkers } from '@/utils/map-markers';
 
 import { MapScreen } from './MapScreen';
 import { MapTitle } from './MapTitle';
@@ -19,12 +19,10 @@ export function PlaceMap({ listing }: PlaceMapProps): ReactElement {
   const { getName } = useLocalization();
   const labels = useMarkerLabels();
 
-  const markers = useMemo(() => {
-    if (listing.place.kind !== 'mall') return buildBranchPins(listing, labels);
-    return buildMapMarkers(catalogIndex, [], 0, labels).filter(
-      ({ placeId }) => placeId === listing.place.id,
-    );
-  }, [catalogIndex, listing, labels]);
+  const markers = useMemo(
+    () => buildPlaceMarkers(catalogIndex, listing, labels),
+    [catalogIndex, listing, labels],
+  );
 
   return (
     <MapScreen

@@ -3,6 +3,7 @@ import { Platform, Pressable, StyleSheet, View, type ViewProps } from 'react-nat
 
 import { ClusterBadge } from '@/components/map/ClusterBadge';
 import { MallBadge } from '@/components/map/MallBadge';
+import { PlacePin } from '@/components/map/PlacePin';
 import { UserPositionDot } from '@/components/map/UserPositionDot';
 import { SPACING } from '@/constants/design-tokens';
 import type { MapMarker, MapViewProps } from '@/types/map';
@@ -15,7 +16,7 @@ import {
 
 import { createProjection, groupMarkers, type Point, type Size } from './projection';
 import { SchematicBasemap } from './SchematicBasemap';
-import { SchematicPin } from './SchematicPin';
+
 import { ZoomOutButton } from './ZoomOutButton';
 
 const ANCHOR_SIZE = 96;
@@ -80,7 +81,7 @@ function SchematicScene({ size, ...props }: MapViewProps & { size: Size }): Reac
         {marker.kind === 'mall' ? (
           <MallBadge placeCount={marker.placeCount} />
         ) : (
-          <SchematicPin kind={marker.kind} isSelected={marker.id === props.selectedMarker?.id} />
+          <PlacePin kind={marker.kind} isSelected={marker.id === props.selectedMarker?.id} />
         )}
       </Pressable>
     );

@@ -1,8 +1,12 @@
+import path from 'node:path';
+
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 import MapView from 'react-native-maps';
 import Supercluster from 'supercluster';
 
 import { DARK_MAP_STYLE } from '@/components/map/native/map-styles';
+import { PlacePin } from '@/components/map/PlacePin';
 import { FAHAHEEL, SALMIYA, SHARQ } from '@/test/builders';
 
 import {
@@ -19,26 +23,40 @@ jest.mock('react-native-maps/src/specs/NativeAirMapsModule', () => ({}));
 const CAFE = buildMarker('cafe');
 const MALL = buildMarker('mall', { kind: 'mall', placeCount: 12, ...FAHAHEEL });
 
-function getPinImagePath(label: string): string {
-  return screen.getByLabelText(label).props.image.testUri;
+/** "cafe" or "cafe-selected". Android draws a pin from an image, and iOS from a view. */
+function getPinStyleName(label: string): string {
+  const marker = screen.getByLabelText(label);
+  if (Platform.OS === 'android') return path.basename(marker.props.image.testUri, '.png');
+  const { kind, isSelected } = marker.findByType(PlacePin).props;
+  return isSelected ? `${kind}-selected` : kind;
 }
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.restoreAllMocks());
 
 describe('markers', () => {
-  test('a pin uses the image of its kind', () => {
+  test('a pin is styled by its kind', () => {
     renderMap({ markers: [buildMarker('bakery', { kind: 'sweet' })] });
 
-    expect(getPinImagePath('bakery')).toMatch(/pins\/sweet\.png$/);
+    expect(getPinStyleName('bakery')).toBe('sweet');
   });
 
-  test('the selected pin uses the larger image', () => {
+  test('the selected pin has the larger style', () => {
     const map = renderMap({ markers: [CAFE] });
 
     map.updateProps({ selectedMarker: CAFE });
 
-    expect(getPinImagePath('cafe')).toMatch(/pins\/cafe-selected\.png$/);
+    expect(getPinStyleName('cafe')).toBe('cafe-selected');
+  });
+
+  test('a marker has a title for the native map to read only while a screen reader is on', async () => {
+    jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValueOnce(true);
+    renderMap({ markers: [CAFE] });
+    expect(screen.getByLabelText('cafe').props.title).toBeUndefined();
+
+    await act(async () => {});
+
+    expect(screen.getByLabelText('cafe').props.title).toBe('cafe');
   });
 
   test('a mall is one badge with its count', () => {

@@ -33,6 +33,7 @@ export function renderUnloadedMap(fields: Partial<MapViewProps>) {
     userPosition: null,
     insets: { top: 100, bottom: 0 },
     isDark: false,
+    isVisible: true,
     getClusterLabel: (placeCount) => `${placeCount} places`,
     onMarkerPress: jest.fn(),
     onCoincidentMarkersPress: jest.fn(),

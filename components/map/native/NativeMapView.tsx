@@ -1,8 +1,9 @@
-import { type ReactElement, useMemo, useRef } from 'react';
+import { type ReactElement, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import ClusteredMapView from 'react-native-map-clustering';
 import { PROVIDER_GOOGLE } from 'react-native-maps';
 
+import type { Coordinates } from '@/types/catalog';
 import type { MapMarker, MapViewProps } from '@/types/map';
 import { sumPlaceCounts } from '@/utils/map-camera';
 
@@ -16,12 +17,17 @@ import { PlaceMarker } from './PlaceMarker';
 import { RasterizedMarker } from './RasterizedMarker';
 import { useMapCamera } from './use-map-camera';
 import { useMapPress } from './use-map-press';
+import { useMarkerLabelProps } from './use-marker-label-props';
 import { UserPositionMarker } from './UserPositionMarker';
 
 // Markers merge within one to two times this many points, depending on the fractional zoom level.
 const CLUSTER_RADIUS = 64;
 
-export function NativeMapView({
+interface ClusteredMapProps extends MapViewProps {
+  onFit: (targets: Coordinates[]) => void;
+}
+
+function ClusteredMap({
   markers,
   selectedMarker,
   cameraTargets,
@@ -32,8 +38,10 @@ export function NativeMapView({
   onMarkerPress,
   onCoincidentMarkersPress,
   onMapPress,
-}: MapViewProps): ReactElement {
-  const camera = useMapCamera(cameraTargets);
+  onFit,
+}: ClusteredMapProps): ReactElement {
+  const camera = useMapCamera(cameraTargets, onFit);
+  const getLabelProps = useMarkerLabelProps();
   const clusterIndexRef = useRef<ClusterIndex>(null);
   const { recordMarkerPress, handleMapPress } = useMapPress(onMapPress);
 
@@ -72,7 +80,7 @@ export function NativeMapView({
       <RasterizedMarker
         key={`cluster-${id}-${placeCount}-${isDark}`}
         coordinate={{ latitude, longitude }}
-        accessibilityLabel={getClusterLabel(placeCount)}
+        {...getLabelProps(getClusterLabel(placeCount))}
         zIndex={1}
         onPress={() => handleClusterPress(members)}
       >
@@ -83,7 +91,9 @@ export function NativeMapView({
 
   return (
     <View style={styles.container}>
-      <MarkerContext value={{ selectedMarker, userPosition, onMarkerPress: handleMarkerPress }}>
+      <MarkerContext
+        value={{ selectedMarker, userPosition, getLabelProps, onMarkerPress: handleMarkerPress }}
+      >
         <ClusteredMapView
           {...camera.mapProps}
           testID="native-map"
@@ -111,6 +121,16 @@ export function NativeMapView({
       </MarkerContext>
     </View>
   );
+}
+
+/**
+ * Android detaches a hidden map, and loses the markers of one that had not loaded and any later
+ * camera move. So a hidden map stays mounted only while it already shows `cameraTargets`.
+ */
+export function NativeMapView(props: MapViewProps): ReactElement | null {
+  const [fittedTargets, setFittedTargets] = useState<Coordinates[]>();
+  if (!props.isVisible && fittedTargets !== props.cameraTargets) return null;
+  return <ClusteredMap {...props} onFit={setFittedTargets} />;
 }
 
 const styles = StyleSheet.create({

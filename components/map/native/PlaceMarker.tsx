@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { type LatLng, Marker } from 'react-native-maps';
 
 import type { MapMarker } from '@/types/map';
 
 import { MallBadge } from '../MallBadge';
+import { PlacePin } from '../PlacePin';
 import { CENTER_ANCHOR } from './coordinates';
 import { useMarkerState } from './marker-context';
 import { PIN_IMAGES } from './pin-images';
@@ -16,11 +18,11 @@ export interface PlaceMarkerProps {
 }
 
 export function PlaceMarker({ marker, coordinate }: PlaceMarkerProps): ReactElement {
-  const { selectedMarker, onMarkerPress } = useMarkerState();
+  const { selectedMarker, getLabelProps, onMarkerPress } = useMarkerState();
   const isSelected = marker.id === selectedMarker?.id;
   const markerProps = {
     coordinate,
-    accessibilityLabel: marker.label,
+    ...getLabelProps(marker.label),
     zIndex: isSelected ? 2 : 1,
     onPress: () => onMarkerPress(marker),
   };
@@ -29,6 +31,15 @@ export function PlaceMarker({ marker, coordinate }: PlaceMarkerProps): ReactElem
     return (
       <RasterizedMarker key={marker.placeCount} {...markerProps}>
         <MallBadge placeCount={marker.placeCount} />
+      </RasterizedMarker>
+    );
+  }
+
+  // On iOS, `image` loads through RCTBridge.currentBridge, which is nil in this React Native.
+  if (Platform.OS === 'ios') {
+    return (
+      <RasterizedMarker key={String(isSelected)} {...markerProps}>
+        <PlacePin kind={marker.kind} isSelected={isSelected} />
       </RasterizedMarker>
     );
   }

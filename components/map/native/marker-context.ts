@@ -2,7 +2,14 @@ import { createContext, useContext } from 'react';
 
 import type { MapViewProps } from '@/types/map';
 
-export type MarkerState = Pick<MapViewProps, 'selectedMarker' | 'userPosition' | 'onMarkerPress'>;
+import type { GetLabelProps } from './use-marker-label-props';
+
+export interface MarkerState extends Pick<
+  MapViewProps,
+  'selectedMarker' | 'userPosition' | 'onMarkerPress'
+> {
+  getLabelProps: GetLabelProps;
+}
 
 /**
  * The clustering library rebuilds its index whenever its children change. Marker state that

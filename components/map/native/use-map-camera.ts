@@ -24,7 +24,10 @@ interface MapCamera {
 }
 
 /** Keeps the camera on `cameraTargets`. Pass `mapProps` to the clustered map. */
-export function useMapCamera(cameraTargets: Coordinates[]): MapCamera {
+export function useMapCamera(
+  cameraTargets: Coordinates[],
+  onFit: (targets: Coordinates[]) => void,
+): MapCamera {
   const [initialRegion] = useState(() => convertToRegion(getCameraBounds(cameraTargets)));
   const [isLoaded, setIsLoaded] = useState(false);
   const [hasSize, setHasSize] = useState(false);
@@ -39,8 +42,9 @@ export function useMapCamera(cameraTargets: Coordinates[]): MapCamera {
   useEffect(() => {
     if (isReady) {
       fitBounds(getCameraBounds(cameraTargets));
+      onFit(cameraTargets);
     }
-  }, [cameraTargets, fitBounds, isReady]);
+  }, [cameraTargets, fitBounds, isReady, onFit]);
 
   function zoomToCluster(members: Coordinates[]): boolean {
     const bounds = getClusterZoomBounds(members, regionRef.current.longitudeDelta);
