@@ -26,6 +26,7 @@ function toPermission({ status }: Location.LocationPermissionResponse): Location
   return status === Location.PermissionStatus.GRANTED ? 'granted' : 'denied';
 }
 
+let wasRefusedSinceLaunch = false;
 let pendingPosition: Promise<Location.LocationObject> | null = null;
 
 /** The native request cannot be cancelled, so callers share the one that is running. */
@@ -40,9 +41,18 @@ function getCurrentPosition(): Promise<Location.LocationObject> {
 }
 
 export const deviceLocationService: LocationService = {
-  getPermission: async () => toPermission(await Location.getForegroundPermissionsAsync()),
+  async getPermission() {
+    const response = await Location.getForegroundPermissionsAsync();
+    // Android reports an expired "Only this time" as denied, although it would ask again.
+    const canAsk = !response.granted && response.canAskAgain && !wasRefusedSinceLaunch;
+    return canAsk ? 'notAsked' : toPermission(response);
+  },
 
-  requestPermission: async () => toPermission(await Location.requestForegroundPermissionsAsync()),
+  async requestPermission() {
+    const permission = toPermission(await Location.requestForegroundPermissionsAsync());
+    wasRefusedSinceLaunch = permission === 'denied';
+    return permission;
+  },
 
   async getPosition() {
     if (!(await Location.hasServicesEnabledAsync())) throw new Error('Location services are off');

@@ -3,7 +3,7 @@ import { getHours, getMinutes, lightFormat } from 'date-fns';
 
 // An offset, because Hermes may reject the name Asia/Kuwait. Kuwait has no daylight saving.
 const KUWAIT_OFFSET = '+03:00';
-const KUWAIT_OFFSET_MINUTES = 180;
+export const KUWAIT_OFFSET_MINUTES = 180;
 
 export const MINUTES_PER_DAY = 24 * 60;
 export const MS_PER_MINUTE = 60_000;

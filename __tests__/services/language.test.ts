@@ -12,7 +12,7 @@ import { createFakeDirectionService } from '@/test/fake-direction-service';
 import { resetStores } from '@/test/reset-stores';
 import type { Language } from '@/types/language';
 
-const ARABIC_RESTART_MESSAGE = 'أغلق زوارة وافتحه من جديد ليكتمل تغيير اللغة';
+const ARABIC_RESTART_MESSAGE = 'أغلق زوارة وافتحها من جديد ليكتمل تغيير اللغة';
 
 function setUpPhone(systemLanguage: Language, layout: 'ltr' | 'rtl') {
   jest.mocked(getLocales).mockReturnValue([{ languageCode: systemLanguage } as Locale]);
@@ -96,13 +96,21 @@ test('the reload after a choice stores its guard first, and ignores the initial 
   });
 });
 
-test('a reload that did not change the direction is not repeated, and asks for a restart', async () => {
+test('a reload that did not change the direction is not repeated', async () => {
   const direction = setUpPhone('ar', 'ltr');
   await updateReloadState({ lastReloadLanguage: 'ar' });
 
   await applyAndRunTimers(direction, 'launch');
 
   expect(direction.reload).not.toHaveBeenCalled();
+});
+
+test('a reload that did not change the direction asks for a restart', async () => {
+  const direction = setUpPhone('ar', 'ltr');
+  await updateReloadState({ lastReloadLanguage: 'ar' });
+
+  await applyAndRunTimers(direction, 'launch');
+
   expect(useMessageStore.getState().message?.text).toBe(ARABIC_RESTART_MESSAGE);
 });
 

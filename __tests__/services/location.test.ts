@@ -30,6 +30,27 @@ describe('permission', () => {
     expect(nativeLocation.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
   });
 
+  test.each([
+    ['granted', 'notAsked'],
+    ['denied', 'denied'],
+  ])(
+    'after the answer %s, a permission that Android would ask for again is %s',
+    async (answer, expected) => {
+      const response = {
+        status: 'denied',
+        canAskAgain: true,
+      } as Location.LocationPermissionResponse;
+      nativeLocation.requestForegroundPermissionsAsync.mockResolvedValue({
+        ...response,
+        status: answer as Location.PermissionStatus,
+      });
+      nativeLocation.getForegroundPermissionsAsync.mockResolvedValue(response);
+      await deviceLocationService.requestPermission();
+
+      expect(await deviceLocationService.getPermission()).toBe(expected);
+    },
+  );
+
   test('a request returns the answer for foreground access', async () => {
     const response = { status: 'denied' } as Location.LocationPermissionResponse;
     nativeLocation.requestForegroundPermissionsAsync.mockResolvedValue(response);

@@ -24,12 +24,13 @@ async function fetchJson(url: string, signal: AbortSignal): Promise<unknown> {
   if (!response.ok) throw new Error(`HTTP status ${response.status}`);
 
   checkBodySize(Number(response.headers.get('Content-Length')));
-  const body = await response.arrayBuffer();
-  // Content-Length is absent from a chunked response, and too low for a compressed one.
-  checkBodySize(body.byteLength);
+  const text = await response.text();
+  // Content-Length is absent from a chunked response, and too low for a compressed one. Each
+  // character took at least one byte.
+  checkBodySize(text.length);
 
-  // TextDecoder removes a byte order mark. expo/fetch's text() and json() keep it.
-  return JSON.parse(new TextDecoder().decode(body));
+  // trim() removes a byte order mark, which expo/fetch keeps.
+  return JSON.parse(text.trim());
 }
 
 /** The timeout covers the body. Every error's message starts with `fileName`. */

@@ -1,11 +1,11 @@
 import { z } from 'zod';
 
 import type { Hours } from '@/types/catalog';
-import { MS_PER_MINUTE } from '@/utils/kuwait-time';
+import { KUWAIT_OFFSET_MINUTES, MS_PER_MINUTE } from '@/utils/kuwait-time';
 
 // The eastern bound includes Qaruh, the island furthest from the mainland.
 const KUWAIT_BOUNDS = { south: 28.5, north: 30.11, west: 46.5, east: 48.85 };
-const KUWAIT_OFFSET_MS = 180 * MS_PER_MINUTE;
+const KUWAIT_OFFSET_MS = KUWAIT_OFFSET_MINUTES * MS_PER_MINUTE;
 
 const TIME_PATTERN = /^(([01]?\d|2[0-3]):[0-5]\d|24:00)$/;
 const UTC_OFFSET_PATTERN = /(Z|[+-]\d\d:\d\d)$/;

@@ -41,8 +41,12 @@ test('requests bypass HTTP caches and carry no cookies', async () => {
   ]);
 });
 
-test("a byte order mark is removed by Expo's TextDecoder", async () => {
-  mockFeed(`\ufeff${JSON.stringify(CATALOG)}`);
+test("a byte order mark, which expo/fetch's text() keeps, is ignored", async () => {
+  jest.mocked(fetch).mockImplementation(async () => {
+    const response = new Response();
+    response.text = async () => `\ufeff${JSON.stringify(CATALOG)}`;
+    return response;
+  });
 
   expect(await refreshFileCache()).toEqual(CATALOG);
 });
@@ -52,9 +56,9 @@ test('a body that is still downloading after 10 s times out', async () => {
   jest.mocked(fetch).mockImplementation(async (_url, options) => {
     const response = new Response();
     // On Android, an aborted download resolves with the bytes received so far.
-    response.arrayBuffer = () =>
+    response.text = () =>
       new Promise((resolve) => {
-        options?.signal?.addEventListener('abort', () => resolve(new ArrayBuffer(0)));
+        options?.signal?.addEventListener('abort', () => resolve(''));
       });
     return response;
   });
