@@ -26,7 +26,7 @@ function assertHttpsCatalogUrl(catalogUrl = ''): void {
   }
 }
 
-function getGuideHost(): string | undefined {
+function parseGuideHost(): string | undefined {
   const guideHost = process.env.EXPO_PUBLIC_GUIDE_HOST || undefined;
   if (guideHost && !/^[a-z\d.-]+$/.test(guideHost)) {
     throw new Error(
@@ -42,7 +42,7 @@ function getGuideHost(): string | undefined {
  */
 export function createAppConfig(repositoryPath: string): ExpoConfig {
   const assetsPath = `${repositoryPath}/assets/app`;
-  const guideHost = getGuideHost();
+  const guideHost = parseGuideHost();
   const iosGoogleMapsApiKey = process.env.GOOGLE_MAPS_IOS_API_KEY || undefined;
   const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_API_KEY || undefined;
   const buildNumber = process.env.BUILD_NUMBER || '1';

@@ -51,6 +51,7 @@ export const OVERLAY_COLORS = {
   lightFill: 'rgba(255, 255, 255, 0.14)',
   darkFill: 'rgba(30, 20, 40, 0.62)',
   backdrop: '#0B0710',
+  handle: 'rgba(150, 140, 165, 0.55)',
 };
 
 export const GRADIENTS = {

@@ -22,7 +22,7 @@ interface ExternalActions {
 export function useExternalActions(): ExternalActions {
   const { t, language } = useLocalization();
 
-  function call(phone: string): void {
+  function callPhone(phone: string): void {
     openDialer(phone).catch(() =>
       showDialog({
         title: t('actions.failures.call'),
@@ -37,7 +37,7 @@ export function useExternalActions(): ExternalActions {
     showDialog({
       title,
       body: t('actions.callInstead', { phone: isolateLeftToRight(formatPhone(phone)) }),
-      action: { label: t('actions.call'), onPress: () => call(phone) },
+      action: { label: t('actions.call'), onPress: () => callPhone(phone) },
     });
   }
 
@@ -51,7 +51,7 @@ export function useExternalActions(): ExternalActions {
       } else if (action === 'whatsapp') {
         if (whatsapp) openWhatsApp(whatsapp).catch(() => showFailure(action, phone ?? whatsapp));
       } else if (phone) {
-        call(phone);
+        callPhone(phone);
       }
     },
 

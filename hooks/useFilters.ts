@@ -11,6 +11,7 @@ import {
   removeFilters,
   replaceTimeWithOpenNow,
   toggleFilter,
+  UNUSED_TIMESTAMP,
 } from '@/utils/filter-list';
 
 export interface FilterControls {
@@ -41,5 +42,5 @@ export function useFilters(scope: FilterScope): FilterControls {
 
 /** The time to evaluate `filters` at. It changes each minute only under "Open now". */
 export function useFilterTime(filters: Filter[]): number {
-  return useClockStore(({ now }) => (hasFilter(filters, OPEN_NOW_FILTER) ? now : 0));
+  return useClockStore(({ now }) => (hasFilter(filters, OPEN_NOW_FILTER) ? now : UNUSED_TIMESTAMP));
 }

@@ -2,7 +2,7 @@ import { requestLocation, useLocationStore } from '@/stores/location-store';
 
 import { useServices } from './useServices';
 
-/** The step that the location status calls for: ask, try again, or open the system settings. */
+/** Returns a callback that requests the location or opens the system settings, by `status`. */
 export function useLocationAction(): () => Promise<void> {
   const { location } = useServices();
   return () => {

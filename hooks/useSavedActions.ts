@@ -1,5 +1,6 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 
+import { reportStorageFailure } from '@/services/storage-failure';
 import { showMessage } from '@/stores/message-store';
 import {
   addSavedPlace,
@@ -12,10 +13,10 @@ import type { Place } from '@/types/catalog';
 import { useLocalization } from './useLocalization';
 
 interface SavedActions {
-  save: (place: Place) => void;
+  savePlace: (place: Place) => void;
   /** Offers Undo. */
-  remove: (place: Place) => void;
-  removeAll: () => void;
+  removePlace: (place: Place) => void;
+  removeAllPlaces: () => void;
 }
 
 function playHaptic(): void {
@@ -26,17 +27,13 @@ function playHaptic(): void {
 export function useSavedActions(): SavedActions {
   const { t, getName } = useLocalization();
 
-  async function reportFailure(write: Promise<boolean>): Promise<void> {
-    if (!(await write)) showMessage({ text: t('common.storageFailed') });
-  }
-
   return {
-    save(place) {
+    savePlace(place) {
       playHaptic();
-      void reportFailure(addSavedPlace({ placeId: place.id, savedAt: Date.now() }));
+      void reportStorageFailure(addSavedPlace({ placeId: place.id, savedAt: Date.now() }));
     },
 
-    remove(place) {
+    removePlace(place) {
       const entry = useSavedStore
         .getState()
         .data.places.find(({ placeId }) => placeId === place.id);
@@ -44,11 +41,14 @@ export function useSavedActions(): SavedActions {
       playHaptic();
       showMessage({
         text: t('saved.removed', { name: getName(place) }),
-        action: { label: t('common.undo'), onPress: () => reportFailure(addSavedPlace(entry)) },
+        action: {
+          label: t('common.undo'),
+          onPress: () => reportStorageFailure(addSavedPlace(entry)),
+        },
       });
-      void reportFailure(removeSavedPlaces((placeId) => placeId === place.id));
+      void reportStorageFailure(removeSavedPlaces((placeId) => placeId === place.id));
     },
 
-    removeAll: () => void reportFailure(removeAllSavedPlaces()),
+    removeAllPlaces: () => void reportStorageFailure(removeAllSavedPlaces()),
   };
 }

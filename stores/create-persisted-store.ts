@@ -65,6 +65,7 @@ export function createPersistedStore<Data>({
       await AsyncStorage.setItem(`${storageKey}.corrupt`, text);
       return initialData;
     }
+    // Only version 1 exists. An older version is migrated here; a newer one is left untouched.
     throw new Error(`${storageKey} has version ${storedVersion}, expected ${version}`);
   }
 

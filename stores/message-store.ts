@@ -8,13 +8,13 @@ export interface Message {
 interface MessageState {
   message: Message | null;
   /** Increases with each message, so that each gets its full display time. */
-  messageCount: number;
+  messageId: number;
 }
 
-export const useMessageStore = create<MessageState>(() => ({ message: null, messageCount: 0 }));
+export const useMessageStore = create<MessageState>(() => ({ message: null, messageId: 0 }));
 
 export function showMessage(message: Message): void {
-  useMessageStore.setState(({ messageCount }) => ({ message, messageCount: messageCount + 1 }));
+  useMessageStore.setState(({ messageId }) => ({ message, messageId: messageId + 1 }));
 }
 
 export function dismissMessage(): void {

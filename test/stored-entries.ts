@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 export const SAVED_KEY = 'zwara.saved';
-export const RECENT_KEY = 'zwara.recent';
+const RECENT_KEY = 'zwara.recent';
 
 function serializeState(state: object): string {
   return JSON.stringify({ version: 1, state });

@@ -91,3 +91,7 @@ export function narrowListings(listings: Listing[], test: (branch: Branch) => bo
   });
   return narrowedListings;
 }
+
+export function findInsideMall(listings: Listing[], mallId: string): Listing[] {
+  return narrowListings(listings, (branch) => branch.mallId === mallId);
+}

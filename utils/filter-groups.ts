@@ -14,9 +14,9 @@ export interface FilterOption {
   icon?: string;
 }
 
-export const FILTER_GROUPS: FilterGroup[] = [...FILTER_SET_KEYS, 'area', 'smoking'];
+const FILTER_GROUPS: FilterGroup[] = [...FILTER_SET_KEYS, 'area', 'smoking'];
 
-export function getGroupKeys(group: FilterGroup): FilterKey[] {
+function getGroupKeys(group: FilterGroup): FilterKey[] {
   return group === 'area' ? AREA_KEYS : [group];
 }
 
@@ -29,7 +29,7 @@ export function getActiveGroups(filters: Filter[]): FilterGroup[] {
   return FILTER_GROUPS.filter((group) => getGroupSelections(filters, group).length > 0);
 }
 
-/** The category, collection or query that opened Results. No chip controls these. */
+/** The filters that belong to no group: the category, collection or query that opened Results. */
 export function getUngroupedFilters(filters: Filter[]): Filter[] {
   const groupedKeys = FILTER_GROUPS.flatMap(getGroupKeys);
   return filters.filter((filter) => !groupedKeys.includes(filter.key));

@@ -1,6 +1,8 @@
 import type { Filter, FilterKey } from '@/types/filters';
 
 export const NO_FILTERS: Filter[] = [];
+/** For `now`, where there is no "Open now" filter to read it. */
+export const UNUSED_TIMESTAMP = 0;
 export const OPEN_NOW = 'now';
 export const OPEN_NOW_FILTER: Filter = { key: 'time', value: OPEN_NOW };
 export const BOOKABLE_FILTER: Filter = { key: 'bookable', value: 'true' };

@@ -32,7 +32,7 @@ export function formatClockTime(minuteCount: number, t: TFunction): string {
 }
 
 /** As `formatClockTime`, with "midnight" for 12 am. */
-export function formatTime(minuteOfDay: number, t: TFunction): string {
+function formatTime(minuteOfDay: number, t: TFunction): string {
   return minuteOfDay === 0 ? t('time.midnight') : formatClockTime(minuteOfDay, t);
 }
 

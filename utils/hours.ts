@@ -22,7 +22,7 @@ export function getChosenMoment(timestamp: number): Moment {
   return { ...toKuwaitTime(timestamp), isChosen: true };
 }
 
-// A catalog repeats a few dozen times thousands of times, so each is parsed once.
+// Memoized: a catalog has only a few dozen distinct `HH:mm` values.
 const minutesByTime: Record<string, number> = {};
 
 function toMinuteOfDay(time: string): number {

@@ -20,6 +20,11 @@ export function isolateLeftToRight(text: string): string {
   return `\u2066${text}\u2069`;
 }
 
+/** Stops a line from breaking between a number and its unit. */
+export function bindNumbersToUnits(text: string): string {
+  return text.replace(/(\d) (?!·)/g, '$1\u00A0');
+}
+
 /** Joins the parts that are present, as in "Kuwaiti · Sharq". */
 export function joinDetails(parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');

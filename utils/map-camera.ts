@@ -11,7 +11,7 @@ export interface MapBounds {
 /** The ground length of a degree of longitude in Kuwait, relative to a degree of latitude. */
 export const LNG_TO_LAT_RATIO = 0.872;
 
-export const URBAN_AREA_BOUNDS: MapBounds = {
+const URBAN_AREA_BOUNDS: MapBounds = {
   center: { lat: 29.27, lng: 48.025 },
   latSpan: 0.26,
   lngSpan: 0.21,

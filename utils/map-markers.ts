@@ -2,7 +2,7 @@ import type { Branch, Place } from '@/types/catalog';
 import type { Filter } from '@/types/filters';
 import type { MapMarker } from '@/types/map';
 
-import type { CatalogIndex, Listing } from './catalog-index';
+import { type CatalogIndex, findInsideMall, type Listing } from './catalog-index';
 import { filterListings } from './filter-listings';
 import type { MarkerLabels } from './marker-labels';
 
@@ -11,9 +11,23 @@ function buildMarker(place: Place, branch: Branch, placeCount: number, label: st
   return { id, lat, lng, placeId: place.id, kind: place.kind, placeCount, label };
 }
 
-/** A pin for each branch of one place, inside malls too. */
-export function buildBranchPins({ place, branches }: Listing, labels: MarkerLabels): MapMarker[] {
-  return branches.map((branch) => buildMarker(place, branch, 1, labels.getPinLabel(place, branch)));
+/** The markers of one place: a mall's badge, or a pin for each branch, inside malls too. */
+export function buildPlaceMarkers(
+  catalogIndex: CatalogIndex,
+  { place, branches }: Listing,
+  labels: MarkerLabels,
+): MapMarker[] {
+  if (place.kind !== 'mall') {
+    return branches.map((branch) =>
+      buildMarker(place, branch, 1, labels.getPinLabel(place, branch)),
+    );
+  }
+  const placeCount = findInsideMall(catalogIndex.listings, place.id).length;
+  return branches
+    .slice(0, 1)
+    .map((branch) =>
+      buildMarker(place, branch, placeCount, labels.getMallLabel(place, placeCount)),
+    );
 }
 
 /** A pin for each matching branch outside a mall, and one badge for each mall. */

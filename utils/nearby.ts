@@ -1,7 +1,7 @@
 import type { Branch, Coordinates, PlaceKind } from '@/types/catalog';
 
 import { type CatalogIndex, type Listing, narrowListings } from './catalog-index';
-import { getDistanceMeters } from './distance';
+import { getDistanceMeters, getShortestDistanceMeters } from './distance';
 import { OPEN_NOW_FILTER } from './filter-list';
 import { filterByTime } from './filter-listings';
 import { MS_PER_MINUTE } from './kuwait-time';
@@ -9,8 +9,10 @@ import { sortByNearestBranch } from './sort-listings';
 
 const AFTER_MEAL_KINDS: PlaceKind[] = ['cafe', 'sweet'];
 const AFTER_MEAL_RADIUS_METERS = 2000;
-const AFTER_MEAL_DELAY_MS = 90 * MS_PER_MINUTE;
+export const AFTER_MEAL_DELAY_MS = 90 * MS_PER_MINUTE;
 const MAX_AFTER_MEAL_PLACES = 6;
+/** Reaches a town from anywhere in Kuwait. A visitor abroad has nothing nearby. */
+const OPEN_NEARBY_RADIUS_METERS = 150_000;
 const MAX_OPEN_NEARBY_PLACES = 8;
 
 export function isInSameMall(a: Branch, b: Branch): boolean {
@@ -45,5 +47,9 @@ export function findOpenNearby(
   now: number,
 ): Listing[] {
   const openListings = filterByTime(catalogIndex.listings, [OPEN_NOW_FILTER], now);
-  return sortByNearestBranch(openListings, position).slice(0, MAX_OPEN_NEARBY_PLACES);
+  return sortByNearestBranch(openListings, position)
+    .slice(0, MAX_OPEN_NEARBY_PLACES)
+    .filter(
+      ({ branches }) => getShortestDistanceMeters(branches, position) <= OPEN_NEARBY_RADIUS_METERS,
+    );
 }

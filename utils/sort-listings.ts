@@ -8,7 +8,7 @@ import { getPlainName } from './localized-text';
 const collators: Partial<Record<Language, Intl.Collator>> = {};
 
 /** Creating a collator is slow on Hermes, so each language reuses one. */
-export function getCollator(language: Language): Intl.Collator {
+function getCollator(language: Language): Intl.Collator {
   return (collators[language] ??= new Intl.Collator(language));
 }
 

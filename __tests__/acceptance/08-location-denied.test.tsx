@@ -29,9 +29,9 @@ test('the Nearest sort is disabled', async () => {
 
 test('a one-line prompt opens the system settings', async () => {
   const app = await openResultsWithLocationDenied();
-  expect(screen.getByText('Allow location to see distances')).toBeOnTheScreen();
+  expect(screen.getByText('Distances need your location')).toBeOnTheScreen();
 
-  await press('Settings');
+  await press('Allow');
 
   expect(app.location.openSettings).toHaveBeenCalledTimes(1);
 });

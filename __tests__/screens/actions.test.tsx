@@ -215,7 +215,7 @@ describe('when a link does not open', () => {
 
     await press('Directions');
 
-    expect(screen.getByText(/^No app on this phone opened the link/)).toBeOnTheScreen();
+    expect(screen.getByText(/^No app on this phone can open that link/)).toBeOnTheScreen();
   });
 });
 

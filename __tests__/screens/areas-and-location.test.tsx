@@ -149,7 +149,7 @@ describe('permission', () => {
     await press('Sort by: Recommended');
     await press('Nearest', 'radio');
 
-    expect(screen.getByText('Allow location to see distances')).toBeOnTheScreen();
+    expect(screen.getByText('Distances need your location')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Sort by: Recommended' })).toBeOnTheScreen();
   });
 
@@ -160,7 +160,7 @@ describe('permission', () => {
     await returnToForeground();
 
     expect(getPlaceLabels()).toEqual([`${CARD_WITHOUT_DISTANCE} · 10.3 km`]);
-    expect(screen.queryByText('Allow location to see distances')).not.toBeOnTheScreen();
+    expect(screen.queryByText('Distances need your location')).not.toBeOnTheScreen();
   });
 
   test('revoking it in the system settings takes effect on return', async () => {
@@ -221,6 +221,6 @@ describe('Results', () => {
 
     await advanceTime(10_000);
 
-    expect(screen.getByText('Allow location to see distances')).toBeOnTheScreen();
+    expect(screen.getByText('Distances need your location')).toBeOnTheScreen();
   });
 });

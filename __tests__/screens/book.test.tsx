@@ -110,5 +110,5 @@ test('its filters do not apply to the Map', async () => {
 test('a guide without bookable places says so', async () => {
   await renderApp({ initialUrl: '/book' });
 
-  expect(screen.getByRole('heading', { name: 'No bookings yet' })).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'No places take bookings yet' })).toBeOnTheScreen();
 });

@@ -86,14 +86,22 @@ describe('a link that reaches the running app', () => {
     expect(getHeading(expectedHeading)).toBeOnTheScreen();
   });
 
-  test('opens a place that the filters exclude, and Back returns to Results', async () => {
+  test('opens a place that the filters exclude', async () => {
     await renderAppFromLink(ICON_LAUNCH_URL, { catalog });
     await press('Cafes');
 
     await receiveLink(SIDRA_LINK);
+
     expect(getHeading('Sidra')).toBeOnTheScreen();
+  });
+
+  test('goes Back to the screen that it covered', async () => {
+    await renderAppFromLink(ICON_LAUNCH_URL, { catalog });
+    await press('Cafes');
+    await receiveLink(SIDRA_LINK);
 
     await press('Back');
+
     expect(getPlaceNames()).toEqual(['Al Bahar']);
   });
 

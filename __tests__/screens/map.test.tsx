@@ -99,12 +99,22 @@ describe('filters', () => {
     expect(getMarkerIds(app)).toEqual(['Bunn-salmiya', 'Bunn-sharq']);
   });
 
-  test('that match nothing get a message, which clears the last one', async () => {
+  async function openMapWithNoMatch() {
     const app = await openMapAfterCafes();
     await press('Filters');
     await press(/^Open now/, 'radio');
     await press('No places match');
+    return app;
+  }
+
+  test('that match nothing get a message', async () => {
+    await openMapWithNoMatch();
+
     expect(screen.getByText('No places match')).toBeOnTheScreen();
+  });
+
+  test('that match nothing can be cleared from the last one', async () => {
+    const app = await openMapWithNoMatch();
 
     await press('Clear last filter');
 
@@ -144,7 +154,7 @@ describe('the locate button', () => {
     const { location } = await openMap({ location: { answer: 'denied' } });
 
     await press('Show my location');
-    await press('Settings');
+    await press('Allow');
 
     expect(location.openSettings).toHaveBeenCalledTimes(1);
   });
@@ -158,9 +168,14 @@ describe('the locate button', () => {
   });
 });
 
-test('where no map can be drawn, the tab says so and offers the list', async () => {
+test('where no map can be drawn, the tab says so', async () => {
   await openMap({ services: { MapView: null } });
+
   expect(screen.getByText('The map isn’t available')).toBeOnTheScreen();
+});
+
+test('where no map can be drawn, the tab offers the list', async () => {
+  await openMap({ services: { MapView: null } });
 
   await press('Browse all places');
 

@@ -20,7 +20,7 @@ describe('a walk through the app', () => {
   const connect = jest.fn();
 
   /** Locates, searches, views and saves a place, then opens every other screen. */
-  async function walkThroughApp() {
+  async function visitAllScreens() {
     const app = await renderApp({ catalog, location: { permission: 'granted' } });
     await openTab('Search');
     await submitQuery('sidra');
@@ -40,7 +40,7 @@ describe('a walk through the app', () => {
   });
 
   test('requests only the feed', async () => {
-    const { feed } = await walkThroughApp();
+    const { feed } = await visitAllScreens();
 
     expect(feed.requestedUrls).toEqual([
       'https://feed.example/catalog/meta.json',
@@ -52,7 +52,7 @@ describe('a walk through the app', () => {
   test("loads no image but the feed's photos", async () => {
     const renderImage = jest.spyOn(Image.prototype, 'render');
 
-    await walkThroughApp();
+    await visitAllScreens();
 
     const renderedUrls = renderImage.mock.contexts.map(({ props }) => props.source);
     const prefetchedUrls = jest.mocked(Image.prefetch).mock.calls.map(([url]) => url);

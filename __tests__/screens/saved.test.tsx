@@ -57,13 +57,19 @@ describe('saving', () => {
     expect(impactAsync).toHaveBeenCalledTimes(1);
   });
 
-  test('the heart in Place detail saves, and a second tap removes', async () => {
+  test('the heart in Place detail saves', async () => {
     await renderApp({ catalog, initialUrl: '/place/Sidra' });
 
     await press('Save Sidra');
+
     expect(await readSavedPlaceIds()).toEqual(['Sidra']);
+  });
+
+  test('the heart of a saved place removes it', async () => {
+    await renderApp({ catalog, initialUrl: '/place/Sidra', storage: buildSavedStorage(['Sidra']) });
 
     await press('Remove Sidra from Saved');
+
     expect(await readSavedPlaceIds()).toEqual([]);
   });
 

@@ -210,13 +210,20 @@ test.each([
   expect(getPlaceNames()).toEqual(expectedNames);
 });
 
-test('a query with no match says so, and offers all places', async () => {
+test('a query with no match says so', async () => {
   await openSearch();
 
   await typeQuery('xqzvw');
+
   expect(screen.getByText('Nothing for “xqzvw”')).toBeOnTheScreen();
+});
+
+test('a query with no match offers all places', async () => {
+  await openSearch();
+  await typeQuery('xqzvw');
 
   await press('Browse all places');
+
   expect(getPlaceNames()).toEqual(['Maki', 'Edo', 'Bunn']);
 });
 
@@ -225,19 +232,24 @@ describe('the field', () => {
 
   beforeEach(() => focus.mockClear());
 
+  async function pressSearchPill() {
+    await press('Places, cuisines, areas');
+    await advanceTime(100);
+  }
+
   test("is focused by each tap on Home's pill", async () => {
     await renderApp({ catalog });
 
-    await press('Places, cuisines, areas');
+    await pressSearchPill();
     await openTab('Home');
-    await press('Places, cuisines, areas');
+    await pressSearchPill();
 
     expect(focus).toHaveBeenCalledTimes(2);
   });
 
   test('is not focused again on the way back from Results', async () => {
     await renderApp({ catalog });
-    await press('Places, cuisines, areas');
+    await pressSearchPill();
 
     await submitQuery('sushi');
     await press('Back');

@@ -60,7 +60,7 @@ function buildFilters(key: FilterKey, ...values: string[]): Filter[] {
   return values.map((value) => ({ key, value }));
 }
 
-function countUnder(filters: Filter[]) {
+function countWithFilters(filters: Filter[]) {
   return createFilterCounter(catalogIndex, filters, NOW);
 }
 
@@ -114,7 +114,7 @@ describe('filterListings', () => {
 
 describe('counts', () => {
   test("an option is counted under the other filters, and not under its own filter's values", () => {
-    const counter = countUnder([
+    const counter = countWithFilters([
       ...buildFilters('cuisine', 'sushi'),
       ...buildFilters('price', '2'),
     ]);
@@ -123,23 +123,23 @@ describe('counts', () => {
   });
 
   test('an amenity is counted under the chosen amenities', () => {
-    const counter = countUnder(buildFilters('amenity', 'prayer'));
+    const counter = countWithFilters(buildFilters('amenity', 'prayer'));
 
     expect(Object.fromEntries(counter.countOptions('amenity'))).toEqual({ valet: 1, prayer: 1 });
   });
 
   test('the time options are not counted under the chosen time', () => {
-    expect(countUnder([MIDNIGHT_FILTER]).countTimes()).toEqual({ anyTime: 3, openNow: 2 });
+    expect(countWithFilters([MIDNIGHT_FILTER]).countTimes()).toEqual({ anyTime: 3, openNow: 2 });
   });
 
   test('a governorate counts a chain once', () => {
-    const { governorate } = countUnder([]).countAreas();
+    const { governorate } = countWithFilters([]).countAreas();
 
     expect(Object.fromEntries(governorate)).toEqual({ capital: 1, hawalli: 2, ahmadi: 1 });
   });
 
   test('a district counts only branches that satisfy the time', () => {
-    const { district } = countUnder([OPEN_NOW_FILTER]).countAreas();
+    const { district } = countWithFilters([OPEN_NOW_FILTER]).countAreas();
 
     expect(Object.fromEntries(district)).toEqual({ sharq: 1, jabriya: 1 });
   });

@@ -91,3 +91,10 @@ test('findOpenNearby lists the open places, nearest first', () => {
 
   expect(listings.map(({ place }) => place.id)).toEqual(['near', 'far']);
 });
+
+test('findOpenNearby lists nothing for a visitor abroad', () => {
+  const catalogIndex = indexNeighbors([{ placeId: 'near', distanceMeters: 500 }]);
+  const london = { lat: 51.5, lng: -0.13 };
+
+  expect(findOpenNearby(catalogIndex, london, NOW)).toEqual([]);
+});

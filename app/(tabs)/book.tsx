@@ -16,14 +16,18 @@ import { useChosenMoment } from '@/hooks/useChosenMoment';
 import { useFilteredListings } from '@/hooks/useFilteredListings';
 import { useFilters } from '@/hooks/useFilters';
 import { openResults } from '@/services/navigation';
+import { BOOKABLE_FILTER } from '@/utils/filter-list';
+
+const BOOKABLE_FILTERS = [BOOKABLE_FILTER];
 
 export default function BookTab(): ReactElement {
   const { t } = useTranslation();
   const controls = useFilters('bookFilters');
   const listings = useFilteredListings(controls.filters);
+  const bookableCount = useFilteredListings(BOOKABLE_FILTERS).length;
   const chosenMoment = useChosenMoment(controls.filters);
 
-  if (listings.length === 0 && controls.selections.length === 0) {
+  if (bookableCount === 0) {
     return (
       <Screen>
         <ScreenHeader title={t('book.title')} />
@@ -41,7 +45,7 @@ export default function BookTab(): ReactElement {
     <Screen>
       <ScreenHeader
         title={t('book.title')}
-        subtitle={t('book.subtitle', { count: listings.length })}
+        subtitle={t('book.subtitle', { count: bookableCount })}
       />
       <View style={styles.filterBar}>
         <FilterBar controls={controls} offeredGroups={['cuisine', 'time', 'area']} />

@@ -16,6 +16,8 @@ import { submitSearch } from '@/services/search-actions';
 import { MAX_QUERY_LENGTH } from '@/utils/search';
 
 const DEBOUNCE_MS = 150;
+/** Android opens the keyboard only once the tab is attached, which follows the focus event. */
+const FOCUS_DELAY_MS = 100;
 
 export default function SearchTab(): ReactElement {
   const { t } = useTranslation();
@@ -34,8 +36,11 @@ export default function SearchTab(): ReactElement {
   useFocusEffect(
     useCallback(() => {
       if (!focus) return;
-      fieldRef.current?.focus();
-      router.setParams({ focus: undefined });
+      const timer = setTimeout(() => {
+        fieldRef.current?.focus();
+        router.setParams({ focus: undefined });
+      }, FOCUS_DELAY_MS);
+      return () => clearTimeout(timer);
     }, [focus]),
   );
 

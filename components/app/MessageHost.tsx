@@ -17,13 +17,13 @@ const MESSAGE_DURATION_MS = 5000;
 export function MessageHost(): ReactElement | null {
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
-  const { message, messageCount } = useMessageStore();
+  const { message, messageId } = useMessageStore();
   if (!message) return null;
 
   const { text, action } = message;
   return (
     <Snackbar
-      key={messageCount}
+      key={messageId}
       visible
       duration={MESSAGE_DURATION_MS}
       onDismiss={dismissMessage}

@@ -24,6 +24,7 @@ function AreaField({ onChangeText }: AreaFieldProps): ReactElement {
   const [text, setText] = useState('');
   return (
     <SearchField
+      isInSheet
       value={text}
       placeholder={t('area.find')}
       onChangeText={(newText) => {

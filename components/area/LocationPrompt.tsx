@@ -8,7 +8,7 @@ import { GUTTER, SPACING } from '@/constants/design-tokens';
 import { useLocationAction } from '@/hooks/useLocationAction';
 import { useLocationStore } from '@/stores/location-store';
 
-/** One line that says why there are no distances, with the step that brings them back. */
+/** Shown when the location is denied or unavailable, with the action for that status. */
 export function LocationPrompt(): ReactElement | null {
   const { t } = useTranslation();
   const status = useLocationStore((state) => state.status);
@@ -16,7 +16,7 @@ export function LocationPrompt(): ReactElement | null {
   const runLocationAction = useLocationAction();
   if (status !== 'denied' && status !== 'unavailable') return null;
 
-  const label = t(status === 'denied' ? 'settings.title' : 'common.retry');
+  const label = t(status === 'denied' ? 'location.allow' : 'common.retry');
   return (
     <Notice
       icon={MapPinOff}

@@ -18,10 +18,7 @@ import { useFilterCounter } from '@/hooks/useFilterCounter';
 import { useFilterLabel } from '@/hooks/useFilterLabel';
 import type { FilterControls } from '@/hooks/useFilters';
 import {
-  FILTER_GROUPS,
-  getActiveGroups,
   getFilterSet,
-  getGroupKeys,
   getGroupSelections,
   getUngroupedFilters,
   getVisibleGroups,
@@ -55,10 +52,13 @@ export function FilterSheet({ controls, showsPreset, onClose }: FilterSheetProps
     (group) => group !== 'area',
   );
 
-  const clearButton = getActiveGroups(selections).length > 0 && (
+  const clearableFilters = selections.filter(
+    (filter) => showsPreset || !presetFilters.includes(filter),
+  );
+  const clearButton = clearableFilters.length > 0 && (
     <TextButton
       label={t('filters.clearAll')}
-      onPress={() => controls.clear(FILTER_GROUPS.flatMap(getGroupKeys))}
+      onPress={() => controls.clear(clearableFilters.map(({ key }) => key))}
     />
   );
 

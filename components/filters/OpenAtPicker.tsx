@@ -11,12 +11,11 @@ import { GUTTER, SPACING } from '@/constants/design-tokens';
 import { useClockStore } from '@/stores/clock-store';
 import { formatClockTime, formatWeekday } from '@/utils/format-time';
 import { isDeviceInKuwaitTime, toKuwaitTime, toTimestamp } from '@/utils/kuwait-time';
+import { findSlotPage, getSlotMinutes } from '@/utils/time-slots';
 import { getComingDays } from '@/utils/week-schedule';
 
 import { OptionChip } from './OptionChip';
 
-const STEP_MINUTES = 30;
-const DAY_PART_MINUTES = 6 * 60;
 const TIME_CHIP_WIDTH = 76;
 
 interface OpenAtPickerProps {
@@ -30,16 +29,12 @@ export function OpenAtPicker({ chosenTime, onChoose }: OpenAtPickerProps): React
   const { fontScale } = useWindowDimensions();
   const { now, moment } = useClockStore();
 
-  const [initialTime] = useState(() => toKuwaitTime(chosenTime ?? now));
-  const [date, setDate] = useState(initialTime.today.date);
-  const [dayPart, setDayPart] = useState(Math.floor(initialTime.minuteOfDay / DAY_PART_MINUTES));
+  const [initialPage] = useState(() => findSlotPage(chosenTime ?? now));
+  const [date, setDate] = useState(initialPage.date);
+  const [dayPart, setDayPart] = useState(initialPage.dayPart);
 
   const relativeDayNames = [t('calendar.today'), t('calendar.tomorrow')];
   const dayPartNames = t('filters.dayParts', { returnObjects: true });
-  const minutesOfDay = Array.from(
-    { length: DAY_PART_MINUTES / STEP_MINUTES },
-    (_, index) => dayPart * DAY_PART_MINUTES + index * STEP_MINUTES,
-  );
 
   /** A time that is already chosen moves to the new day. */
   function selectDate(newDate: string): void {
@@ -68,7 +63,7 @@ export function OpenAtPicker({ chosenTime, onChoose }: OpenAtPickerProps): React
         onSelect={setDayPart}
       />
       <Row wraps>
-        {minutesOfDay.map((minuteOfDay) => {
+        {getSlotMinutes(dayPart).map((minuteOfDay) => {
           const timestamp = toTimestamp(date, minuteOfDay);
           return (
             <Chip

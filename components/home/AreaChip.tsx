@@ -2,31 +2,12 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { type ReactElement, useEffect, useState } from 'react';
 
-import { AreaSheet } from '@/components/area/AreaSheet';
+import { BrowseAreasSheet } from '@/components/area/BrowseAreasSheet';
 import { Chip } from '@/components/ui/Chip';
 import { useCatalog } from '@/hooks/useCatalog';
 import { useCurrentArea } from '@/hooks/useCurrentArea';
-import { useFilterCounter } from '@/hooks/useFilterCounter';
 import { useLocalization } from '@/hooks/useLocalization';
-import { openResults } from '@/services/navigation';
 import { updatePrefs, usePrefsStore } from '@/stores/prefs-store';
-import type { Filter } from '@/types/filters';
-import { NO_FILTERS } from '@/utils/filter-list';
-
-interface BrowseAreasSheetProps {
-  onClose: () => void;
-}
-
-function BrowseAreasSheet({ onClose }: BrowseAreasSheetProps): ReactElement {
-  const counter = useFilterCounter(NO_FILTERS);
-
-  function openArea(area: Filter): void {
-    if (area.key === 'district') void updatePrefs({ lastDistrictId: area.value });
-    onClose();
-    openResults([area]);
-  }
-  return <AreaSheet counter={counter} onPressArea={openArea} onClose={onClose} />;
-}
 
 /** Names the visitor's area, and opens browsing by area. */
 export function AreaChip(): ReactElement {

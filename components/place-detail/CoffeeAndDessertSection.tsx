@@ -9,7 +9,8 @@ import type { Branch } from '@/types/catalog';
 import type { Listing } from '@/utils/catalog-index';
 import { findNearest, getDistanceMeters } from '@/utils/distance';
 import { formatDistance } from '@/utils/format-place';
-import { findCoffeeAndDessert, isInSameMall } from '@/utils/nearby';
+import { getChosenMoment } from '@/utils/hours';
+import { AFTER_MEAL_DELAY_MS, findCoffeeAndDessert, isInSameMall } from '@/utils/nearby';
 
 interface CoffeeAndDessertSectionProps {
   origin: Branch;
@@ -24,12 +25,20 @@ export function CoffeeAndDessertSection({ origin }: CoffeeAndDessertSectionProps
     [catalogIndex, origin, now],
   );
 
+  const afterMealMoment = useMemo(() => getChosenMoment(now + AFTER_MEAL_DELAY_MS), [now]);
+
   function renderListing({ place, branches }: Listing): ReactElement {
     const branch = findNearest(branches, origin);
     const note = isInSameMall(origin, branch)
       ? t('place.sameMall')
       : t('place.distanceAway', { distance: formatDistance(getDistanceMeters(origin, branch), t) });
-    return <PlaceRow listing={{ place, branches: [branch] }} note={note} />;
+    return (
+      <PlaceRow
+        listing={{ place, branches: [branch] }}
+        note={note}
+        chosenMoment={afterMealMoment}
+      />
+    );
   }
 
   return (

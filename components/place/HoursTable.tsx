@@ -1,4 +1,3 @@
-import type { TFunction } from 'i18next';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -11,28 +10,12 @@ import { RADII, SPACING } from '@/constants/design-tokens';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useClockStore } from '@/stores/clock-store';
-import type { Schedule, SpecialHours } from '@/types/catalog';
-import type { Localization } from '@/types/language';
-import { formatDate, formatInterval, formatWeekday } from '@/utils/format-time';
+import type { Schedule } from '@/types/catalog';
+import { formatDayHours, formatPeriod } from '@/utils/format-schedule';
+import { formatDate, formatWeekday } from '@/utils/format-time';
 import { isDeviceInKuwaitTime } from '@/utils/kuwait-time';
 import { joinDetails } from '@/utils/localized-text';
-import { type DaySchedule, getWeekSchedule } from '@/utils/week-schedule';
-
-function formatPeriod(period: SpecialHours, date: string, { t, getName }: Localization): string {
-  const values = {
-    name: getName(period),
-    from: formatDate(period.from, 'dayMonth', t),
-    to: formatDate(period.to, 'dayMonth', t),
-  };
-  if (period.from === period.to) return t('hours.periodOn', values);
-  return t(period.from <= date ? 'hours.periodUntil' : 'hours.periodFromTo', values);
-}
-
-function formatDayHours({ intervals }: DaySchedule, t: TFunction): string[] {
-  if (!intervals) return [t('hours.notListed')];
-  if (intervals.length === 0) return [t('status.closed')];
-  return intervals.map((interval) => formatInterval(interval, t));
-}
+import { getWeekSchedule } from '@/utils/week-schedule';
 
 interface HoursTableProps {
   schedule: Schedule;

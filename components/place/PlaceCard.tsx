@@ -8,6 +8,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { RADII, SPACING } from '@/constants/design-tokens';
 import { usePlaceSummary } from '@/hooks/usePlaceSummary';
 import { openPlace } from '@/services/navigation';
+import { bindNumbersToUnits } from '@/utils/localized-text';
 
 import { areListingPropsEqual, type ListingProps } from './listing-props';
 import { PlacePhoto } from './PlacePhoto';
@@ -51,7 +52,7 @@ function PlaceCardContent({ listing, chosenMoment }: ListingProps): ReactElement
             </Row>
             <Row>
               <AppText variant="caption" isSecondary style={styles.shrinkable}>
-                {details}
+                {bindNumbersToUnits(details)}
               </AppText>
               {distance && (
                 <AppText variant="caption" isSecondary>
@@ -63,7 +64,11 @@ function PlaceCardContent({ listing, chosenMoment }: ListingProps): ReactElement
         </Card>
       </Touchable>
       {/* A sibling, because screen readers cannot reach a button inside another. */}
-      <SaveButton place={place} variant="onPhoto" style={styles.heart} />
+      <SaveButton
+        place={place}
+        variant={place.photos.length > 0 ? 'onPhoto' : 'outlined'}
+        style={styles.heart}
+      />
     </View>
   );
 }

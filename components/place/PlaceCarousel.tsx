@@ -34,10 +34,13 @@ export function PlaceCarousel({
   onSeeAll,
 }: PlaceCarouselProps): ReactElement | null {
   const { t } = useTranslation();
-  const window = useWindowDimensions();
+  const windowSize = useWindowDimensions();
   if (listings.length === 0) return null;
 
-  const width = Math.min(itemWidth * Math.max(1, window.fontScale), window.width - 3 * GUTTER);
+  const width = Math.min(
+    itemWidth * Math.max(1, windowSize.fontScale),
+    windowSize.width - 3 * GUTTER,
+  );
   const seeAllButton = onSeeAll && (
     <TextButton
       label={t('common.seeAll')}

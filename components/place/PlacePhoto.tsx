@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
-import { KIND_TINTS } from '@/constants/design-tokens';
+import { KIND_TINTS, RADII } from '@/constants/design-tokens';
 import { KIND_ICONS } from '@/constants/icons';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import type { PlaceKind } from '@/types/catalog';
@@ -26,7 +26,8 @@ export function PlacePhoto({
   contentFit = 'cover',
   style,
 }: PlacePhotoProps): ReactElement {
-  const tint = useAppTheme().tints[KIND_TINTS[kind]];
+  const { colors, tints } = useAppTheme();
+  const tint = tints[KIND_TINTS[kind]];
   // Lists recycle this component, so the failure is remembered by URL.
   const [failedUrl, setFailedUrl] = useState<string>();
   const hasPhoto = url !== undefined && url !== failedUrl;
@@ -46,12 +47,23 @@ export function PlacePhoto({
           style={StyleSheet.absoluteFill}
         />
       ) : (
-        <Icon source={KIND_ICONS[kind]} size={iconSize} strokeWidth={1.6} color={tint.icon} />
+        <>
+          <View style={[styles.arch, { width: iconSize * 1.9, backgroundColor: colors.surface }]} />
+          <Icon source={KIND_ICONS[kind]} size={iconSize} strokeWidth={1.6} color={tint.icon} />
+        </>
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  arch: {
+    position: 'absolute',
+    top: '18%',
+    bottom: 0,
+    borderTopStartRadius: RADII.pill,
+    borderTopEndRadius: RADII.pill,
+    opacity: 0.55,
+  },
   frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
 });

@@ -8,7 +8,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { RADII, SPACING } from '@/constants/design-tokens';
 import { usePlaceSummary } from '@/hooks/usePlaceSummary';
 import { openPlace } from '@/services/navigation';
-import { joinDetails } from '@/utils/localized-text';
+import { bindNumbersToUnits, joinDetails } from '@/utils/localized-text';
 
 import { areListingPropsEqual, type ListingProps } from './listing-props';
 import { PlacePhoto } from './PlacePhoto';
@@ -41,37 +41,35 @@ function PlaceRowContent({
 
   return (
     <Card style={styles.card}>
-      <Row style={styles.main}>
-        <Touchable
-          testID="place-link"
-          aria-label={accessibilityLabel}
-          {...accessibilityProps}
-          style={styles.link}
-          onPress={() => openPlace(place, branch)}
-        >
-          <PlacePhoto url={place.photos[0]} kind={place.kind} iconSize={30} style={styles.photo} />
-          <View style={styles.text}>
-            <Row>
-              <AppText variant="subheading" numberOfLines={2} style={styles.name}>
-                {name}
-              </AppText>
-              {distance && !hasSaveButton && (
-                <AppText variant="caption" isSecondary>
-                  {distance}
-                </AppText>
-              )}
-            </Row>
-            <AppText variant="caption" isSecondary>
-              {joinDetails([details, hasSaveButton && distance])}
+      <Touchable
+        testID="place-link"
+        aria-label={accessibilityLabel}
+        {...accessibilityProps}
+        style={styles.link}
+        onPress={() => openPlace(place, branch)}
+      >
+        <PlacePhoto url={place.photos[0]} kind={place.kind} iconSize={30} style={styles.photo} />
+        <View style={styles.text}>
+          <Row style={hasSaveButton && styles.besideHeart}>
+            <AppText variant="subheading" numberOfLines={2} style={styles.name}>
+              {name}
             </AppText>
-            <Row wraps style={styles.badges}>
-              <StatusBadge status={status} />
-              <PriceLevel level={place.priceLevel} />
-            </Row>
-          </View>
-        </Touchable>
-        {hasSaveButton && <SaveButton place={place} variant="plain" />}
-      </Row>
+            {distance && !hasSaveButton && (
+              <AppText variant="caption" isSecondary>
+                {distance}
+              </AppText>
+            )}
+          </Row>
+          <AppText variant="caption" isSecondary>
+            {bindNumbersToUnits(joinDetails([details, hasSaveButton && distance]))}
+          </AppText>
+          <Row wraps style={styles.badges}>
+            <StatusBadge status={status} />
+            <PriceLevel level={place.priceLevel} />
+          </Row>
+        </View>
+      </Touchable>
+      {hasSaveButton && <SaveButton place={place} variant="plain" style={styles.heart} />}
       {footer}
     </Card>
   );
@@ -81,10 +79,11 @@ export const PlaceRow = memo<PlaceRowProps>(PlaceRowContent, areListingPropsEqua
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, gap: 10, padding: 10 },
-  main: { columnGap: 0 },
-  link: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  link: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   photo: { width: 84, height: 84, borderRadius: RADII.thumbnail },
   text: { flex: 1, paddingEnd: SPACING.xs },
   name: { flex: 1 },
+  heart: { position: 'absolute', top: SPACING.xs, end: SPACING.xs },
+  besideHeart: { paddingEnd: SPACING.xxl },
   badges: { rowGap: 0, marginTop: SPACING.xs },
 });

@@ -26,7 +26,7 @@ interface SaveButtonProps {
 export function SaveButton({ place, variant, style }: SaveButtonProps): ReactElement {
   const { t, getName } = useLocalization();
   const { colors } = useAppTheme();
-  const { save, remove } = useSavedActions();
+  const { savePlace, removePlace } = useSavedActions();
   const isSaved = useSavedStore(({ data }) =>
     data.places.some(({ placeId }) => placeId === place.id),
   );
@@ -36,9 +36,9 @@ export function SaveButton({ place, variant, style }: SaveButtonProps): ReactEle
   const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
 
   function handlePress(): void {
-    if (isSaved) return remove(place);
+    if (isSaved) return removePlace(place);
     scale.set(withSequence(withTiming(1.25, { duration: 110 }), withSpring(1)));
-    save(place);
+    savePlace(place);
   }
 
   return (

@@ -23,8 +23,8 @@ interface SavedRowProps {
 export function SavedRow({ listing }: SavedRowProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
-  const { remove } = useSavedActions();
-  const removePlace = (): void => remove(listing.place);
+  const { removePlace } = useSavedActions();
+  const handleRemove = (): void => removePlace(listing.place);
 
   function renderRemovePanel(): ReactElement {
     return (
@@ -49,12 +49,12 @@ export function SavedRow({ listing }: SavedRowProps): ReactElement {
       testID={`saved-${listing.place.id}`}
       {...swipeProps}
       containerStyle={styles.container}
-      onSwipeableOpen={removePlace}
+      onSwipeableOpen={handleRemove}
     >
       <PlaceRow
         listing={listing}
         accessibilityActions={[{ name: 'remove', label: t('saved.remove') }]}
-        onAccessibilityAction={removePlace}
+        onAccessibilityAction={handleRemove}
       />
     </ReanimatedSwipeable>
   );

@@ -11,9 +11,11 @@ import { getFeedIcon } from '@/constants/icons';
 import { useCatalog } from '@/hooks/useCatalog';
 import { useLocalization } from '@/hooks/useLocalization';
 import { openResults } from '@/services/navigation';
+import { reportStorageFailure } from '@/services/storage-failure';
 import { clearRecentQueries, useRecentStore } from '@/stores/recent-store';
 import type { Tag } from '@/types/catalog';
 import { createFilterCounter, type OptionCounts, sortByCount } from '@/utils/filter-counts';
+import { NO_FILTERS, UNUSED_TIMESTAMP } from '@/utils/filter-list';
 import { isolateText } from '@/utils/localized-text';
 
 const MAX_STARTER_COUNT = 10;
@@ -63,7 +65,7 @@ export const SearchStart = memo(function SearchStart({
   const queries = useRecentStore(({ data }) => data.queries);
 
   const { cuisines, districts } = useMemo(() => {
-    const counter = createFilterCounter(catalogIndex, [], 0);
+    const counter = createFilterCounter(catalogIndex, NO_FILTERS, UNUSED_TIMESTAMP);
     return {
       cuisines: getMostCommon(catalogIndex.catalog.cuisines, counter.countOptions('cuisine')),
       districts: getMostCommon(catalogIndex.catalog.districts, counter.countAreas().district),
@@ -74,7 +76,7 @@ export const SearchStart = memo(function SearchStart({
     <TextButton
       label={t('common.clear')}
       aria-label={t('search.clearRecent')}
-      onPress={clearRecentQueries}
+      onPress={() => reportStorageFailure(clearRecentQueries())}
     />
   );
 

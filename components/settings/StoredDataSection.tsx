@@ -9,6 +9,7 @@ import { Section } from '@/components/ui/Section';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { useSavedActions } from '@/hooks/useSavedActions';
 import { useRecentListings, useSavedListings } from '@/hooks/useStoredListings';
+import { reportStorageFailure } from '@/services/storage-failure';
 import { showDialog } from '@/stores/dialog-store';
 import { showMessage } from '@/stores/message-store';
 import { removeRecentViews } from '@/stores/recent-store';
@@ -16,20 +17,20 @@ import { removeRecentViews } from '@/stores/recent-store';
 export function StoredDataSection(): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
-  const { removeAll } = useSavedActions();
+  const { removeAllPlaces } = useSavedActions();
   const recentCount = useRecentListings().length;
   const savedCount = useSavedListings().length;
 
   async function clearRecentViews(): Promise<void> {
-    const isStored = await removeRecentViews(() => true);
-    showMessage({ text: t(isStored ? 'settings.recentCleared' : 'common.storageFailed') });
+    const isStored = await reportStorageFailure(removeRecentViews(() => true));
+    if (isStored) showMessage({ text: t('settings.recentCleared') });
   }
 
   function confirmDeletion(): void {
     showDialog({
       title: t('settings.deleteTitle'),
       body: t('settings.deleteBody'),
-      action: { label: t('settings.delete'), isDestructive: true, onPress: removeAll },
+      action: { label: t('settings.delete'), isDestructive: true, onPress: removeAllPlaces },
     });
   }
 

@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { GUTTER, SPACING } from '@/constants/design-tokens';
 
-import { AppText } from './AppText';
 import { BackButton } from './BackButton';
 import { Row } from './Row';
+import { TitleBlock } from './TitleBlock';
 
 interface ScreenHeaderProps {
   title: string;
@@ -23,21 +23,7 @@ export function ScreenHeader({
   return (
     <Row gap="md" style={styles.header}>
       {hasBackButton && <BackButton />}
-      <View style={styles.titles}>
-        <AppText
-          variant={hasBackButton ? 'title' : 'display'}
-          role="heading"
-          numberOfLines={2}
-          maxFontSizeMultiplier={1.4}
-        >
-          {title}
-        </AppText>
-        {subtitle !== undefined && (
-          <AppText variant="caption" isSecondary>
-            {subtitle}
-          </AppText>
-        )}
-      </View>
+      <TitleBlock title={title} subtitle={subtitle} variant={hasBackButton ? 'title' : 'display'} />
       {action}
     </Row>
   );
@@ -45,5 +31,4 @@ export function ScreenHeader({
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: GUTTER, paddingTop: SPACING.sm, paddingBottom: SPACING.md },
-  titles: { flex: 1 },
 });

@@ -1,3 +1,4 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Search from 'lucide-react-native/icons/search';
 import { type ReactElement, type Ref, useState } from 'react';
@@ -13,21 +14,24 @@ import { Row } from './Row';
 
 interface SearchFieldProps extends TextInputProps {
   ref?: Ref<TextInput>;
+  /** A sheet avoids the keyboard only for its own kind of input. */
+  isInSheet?: boolean;
   value: string;
   placeholder: string;
   onChangeText: (text: string) => void;
 }
 
-export function SearchField(inputProps: SearchFieldProps): ReactElement {
+export function SearchField({ isInSheet, ...inputProps }: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
   const { colors, dark } = useAppTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const Input = (isInSheet ? BottomSheetTextInput : TextInput) as typeof TextInput;
   const borderColor = isFocused ? colors.primary : colors.outline;
 
   return (
     <Row style={[styles.field, { backgroundColor: colors.surface, borderColor }]}>
       <Icon source={Search} color={colors.onSurfaceVariant} />
-      <TextInput
+      <Input
         role="searchbox"
         aria-label={inputProps.placeholder}
         returnKeyType="search"

@@ -1,24 +1,19 @@
-import BottomSheet, {
-  BottomSheetBackdrop,
-  type BottomSheetBackdropProps,
-  type BottomSheetBackgroundProps,
-  BottomSheetScrollView,
-} from '@gorhom/bottom-sheet';
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useIsFocused } from 'expo-router';
 import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useId } from 'react';
-import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import Animated, { FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { GUTTER, OVERLAY_COLORS, RADII, SPACING } from '@/constants/design-tokens';
+import { GUTTER, SPACING } from '@/constants/design-tokens';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { registerOpenSheet, useSheetStore } from '@/stores/sheet-store';
 
-import { Gradient } from './Gradient';
+import { Backdrop, Handle, NightBackground, PlainBackground } from './SheetParts';
 
 const TOP_MARGIN = 40;
+const DRAG_SLOP: [number, number] = [-10, 10];
 
 interface SheetProps {
   header: ReactNode;
@@ -28,33 +23,6 @@ interface SheetProps {
   isNight?: boolean;
   onClose: () => void;
   children: ReactNode;
-}
-
-function Backdrop(props: BottomSheetBackdropProps): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <BottomSheetBackdrop
-      {...props}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      opacity={0.55}
-      accessibilityLabel={t('common.close')}
-      accessibilityHint=""
-    />
-  );
-}
-
-function PlainBackground({ style }: BottomSheetBackgroundProps): ReactElement {
-  const { colors } = useAppTheme();
-  return <View style={[style, styles.background, { backgroundColor: colors.background }]} />;
-}
-
-function NightBackground({ style }: BottomSheetBackgroundProps): ReactElement {
-  return (
-    <View style={[style, styles.background]}>
-      <Gradient name="night" />
-    </View>
-  );
 }
 
 function OpenSheet({
@@ -67,10 +35,9 @@ function OpenSheet({
 }: SheetProps): ReactElement {
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
-  const window = useWindowDimensions();
+  const windowSize = useWindowDimensions();
   const topInset = insets.top + TOP_MARGIN;
   const bottomPadding = { paddingBottom: Math.max(insets.bottom, SPACING.lg) };
-  const handleColor = isNight ? OVERLAY_COLORS.text : colors.onSurface;
 
   const sheetId = useId();
   const isCovered = useSheetStore(({ openSheetIds }) =>
@@ -101,12 +68,16 @@ function OpenSheet({
         topInset={topInset}
         snapPoints={height && [height]}
         enableDynamicSizing={!height}
-        maxDynamicContentSize={window.height - topInset}
+        maxDynamicContentSize={windowSize.height - topInset}
         enablePanDownToClose
+        // Leaves sideways drags to any horizontal scroller inside.
+        activeOffsetY={DRAG_SLOP}
+        failOffsetX={DRAG_SLOP}
+        keyboardBehavior="extend"
         onClose={onClose}
         backdropComponent={Backdrop}
         backgroundComponent={isNight ? NightBackground : PlainBackground}
-        handleIndicatorStyle={[styles.handle, { backgroundColor: handleColor }]}
+        handleComponent={Handle}
       >
         {height && <View style={styles.pinnedHeader}>{header}</View>}
         <BottomSheetScrollView
@@ -140,13 +111,6 @@ export function Sheet(props: SheetProps): ReactElement | null {
 
 const styles = StyleSheet.create({
   container: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
-  background: {
-    borderTopStartRadius: RADII.sheet,
-    borderTopEndRadius: RADII.sheet,
-    overflow: 'hidden',
-    pointerEvents: 'none',
-  },
-  handle: { width: 40, opacity: 0.25 },
   pinnedHeader: { gap: SPACING.sm, paddingHorizontal: GUTTER, paddingBottom: SPACING.sm },
   content: {
     gap: SPACING.md,

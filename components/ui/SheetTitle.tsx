@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { MIN_TOUCH_SIZE } from '@/constants/design-tokens';
 
-import { AppText } from './AppText';
 import { Row } from './Row';
+import { TitleBlock } from './TitleBlock';
 
 interface SheetTitleProps {
   title: string;
@@ -17,16 +17,7 @@ export function SheetTitle({ title, subtitle, leading, action }: SheetTitleProps
   return (
     <Row gap="md" style={styles.row}>
       {leading}
-      <View style={styles.titles}>
-        <AppText variant="title" role="heading" maxFontSizeMultiplier={1.4}>
-          {title}
-        </AppText>
-        {Boolean(subtitle) && (
-          <AppText variant="caption" isSecondary>
-            {subtitle}
-          </AppText>
-        )}
-      </View>
+      <TitleBlock title={title} subtitle={subtitle} variant="title" />
       {action}
     </Row>
   );
@@ -34,5 +25,4 @@ export function SheetTitle({ title, subtitle, leading, action }: SheetTitleProps
 
 const styles = StyleSheet.create({
   row: { minHeight: MIN_TOUCH_SIZE },
-  titles: { flex: 1 },
 });

@@ -199,7 +199,12 @@ export const AMENITIES = [
     icon: 'accessibility',
   },
   { id: 'delivery', nameEn: 'Delivery', nameAr: 'توصيل', icon: 'bike' },
-  { id: 'car-service', nameEn: 'Car service', nameAr: 'خدمة السيارات', icon: 'shopping-bag' },
+  {
+    id: 'car-service',
+    nameEn: 'Curbside service',
+    nameAr: 'الطلب من السيارة',
+    icon: 'shopping-bag',
+  },
   { id: 'shisha', nameEn: 'Shisha', nameAr: 'شيشة', icon: 'wind' },
   { id: 'outlets', nameEn: 'Power outlets', nameAr: 'منافذ شحن', icon: 'plug' },
   { id: 'vegetarian', nameEn: 'Vegetarian options', nameAr: 'خيارات نباتية', icon: 'leaf' },
@@ -209,7 +214,7 @@ export const AMENITIES = [
     nameAr: 'خيارات بلا جلوتين',
     icon: 'wheat-off',
   },
-  { id: 'live-sports', nameEn: 'Shows matches', nameAr: 'نقل المباريات', icon: 'tv' },
+  { id: 'live-sports', nameEn: 'Live sports', nameAr: 'نقل المباريات', icon: 'tv' },
   { id: 'rooftop', nameEn: 'Rooftop', nameAr: 'جلسة على السطح', icon: 'sunset' },
 ] as const satisfies Tag[];
 

@@ -28,9 +28,11 @@ export const TAB_SCENES: Scene[] = [
   {
     name: 'map-preview',
     path: '/map',
-    async act({ page, t }) {
+    async act({ page, t, press }) {
       const pinName = new RegExp(`${t('common.listSeparator')}${t('kinds.restaurant')}`);
-      await page.getByRole('button', { name: pinName }).first().dispatchEvent('click');
+      const pin = page.getByRole('button', { name: pinName }).first();
+      while ((await pin.count()) === 0) await press(t('map.cluster', { places: '' }));
+      await pin.dispatchEvent('click');
     },
   },
   {

@@ -22,7 +22,7 @@ export function addSimilarNameMatches(index: SearchIndex, query: Query, costs: E
   const spellings = getJoinedSpellings(query.words);
   addMatches(index.names, spellings, costs, findSimilarTerms);
 
-  // Optional words earn a prefix no typos, or "مطعم ابج" would match every "مطعم ا…".
+  // The typo allowance counts only required words, or "مطعم ابج" would match every "مطعم ا…".
   const requiredText = query.requiredWords.map((word) => word.written.text).join('');
   addSimilarPrefixMatches(index.names, spellings, costs, getTypoAllowance(requiredText.length));
 }

@@ -44,8 +44,8 @@ test('no query throws', () => {
 
   fc.assert(
     fc.property(anyText, (query) => {
-      getSuggestions(searchIndex, query);
-      searchPlaces(searchIndex, query);
+      expect(() => getSuggestions(searchIndex, query)).not.toThrow();
+      expect(() => searchPlaces(searchIndex, query)).not.toThrow();
     }),
     OPTIONS,
   );

@@ -89,7 +89,7 @@ export const FAST_FOOD_PLACES: SamplePlace[] = [
     kind: 'fastfood',
     descEn:
       'Sesame-crusted falafel in a fresh sammoon, for small change. You will be handed one to eat while you wait.',
-    descAr: 'فلافل بالسمسم في صمونة طازجة وبسعر الخردة. يعطيك حبة تتسلى بها وأنت تنتظر.',
+    descAr: 'فلافل بالسمسم في صمونة طازجة وبسعر بسيط. يعطيك حبة تتسلى بها وأنت تنتظر.',
     categoryIds: ['fast-food', 'breakfast'],
     cuisineIds: ['lebanese'],
     priceLevel: 1,
