@@ -1,7 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import MapIcon from 'lucide-react-native/icons/map';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FilterBar } from '@/components/filters/FilterBar';
@@ -26,6 +26,8 @@ export default function ResultsScreen(): ReactElement {
   const { t } = useTranslation();
   const catalogIndex = useCatalog();
   const controls = useFilters('resultsFilters');
+  // A tapped chip responds first, and the list behind its sheet follows.
+  const deferredControls = useDeferredValue(controls);
   const title = useResultsTitle(controls.selections);
   const { sheet } = useLocalSearchParams<{ sheet?: string }>();
   const [isSheetOpen, setIsSheetOpen] = useState(sheet === 'all');
@@ -51,7 +53,7 @@ export default function ResultsScreen(): ReactElement {
           />
         }
       />
-      <ResultsList controls={controls} />
+      <ResultsList controls={deferredControls} />
       {isSheetOpen && <FilterSheet controls={controls} onClose={() => setIsSheetOpen(false)} />}
     </Screen>
   );

@@ -5,6 +5,7 @@ import type { Localization } from '@/types/language';
 
 import { type CatalogIndex, findByIds, findMall } from './catalog-index';
 
+const PRICE_LEVEL_KEYS = ['budget', 'moderate', 'upscale', 'splurge'] as const;
 const METER_STEP = 50;
 const KUWAITI_PHONE = /^(\+965)(\d{4})(\d{4})$/;
 
@@ -15,7 +16,7 @@ export function formatDistance(distanceMeters: number, t: TFunction): string {
 }
 
 export function formatPriceLevel(priceLevel: number, t: TFunction): string {
-  return t('price.levels', { returnObjects: true })[priceLevel - 1] ?? '';
+  return t(`price.levels.${PRICE_LEVEL_KEYS[priceLevel - 1] ?? 'moderate'}`);
 }
 
 export function formatPhone(phone: string): string {

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -26,7 +26,7 @@ interface ResultsListProps {
   controls: FilterControls;
 }
 
-export function ResultsList({ controls }: ResultsListProps): ReactElement {
+export const ResultsList = memo(function ResultsList({ controls }: ResultsListProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { filters } = controls;
@@ -63,7 +63,7 @@ export function ResultsList({ controls }: ResultsListProps): ReactElement {
       />
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   summary: { paddingHorizontal: GUTTER },

@@ -12,9 +12,9 @@ import { CATALOG_SERVER_PORT } from '../server/port';
 import { previewCatalogCache } from './catalog-cache';
 import { previewLocationService } from './location';
 import { getSetting } from './settings';
-import { imitateTouchScreen } from './touch-screen';
+import { imitatePhone } from './phone-behavior';
 
-imitateTouchScreen();
+imitatePhone();
 
 const services: AppServices = {
   catalogUrl:

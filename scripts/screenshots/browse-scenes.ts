@@ -69,7 +69,7 @@ export const BROWSE_SCENES: Scene[] = [
       await press(t('tonight.title'));
       await press(t('tonight.times.twoAm'));
       await press(t('filters.groups.price'));
-      await press(t('price.levels', { returnObjects: true })[3] ?? '', 'checkbox');
+      await press(t('price.levels.splurge'), 'checkbox');
       await page.mouse.click(10, 10);
       if (catalog.amenities.length === 0) return;
       await press(t('filters.groups.amenity'));

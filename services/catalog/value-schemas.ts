@@ -7,7 +7,7 @@ import { KUWAIT_OFFSET_MINUTES, MS_PER_MINUTE } from '@/utils/kuwait-time';
 const KUWAIT_BOUNDS = { south: 28.5, north: 30.11, west: 46.5, east: 48.85 };
 const KUWAIT_OFFSET_MS = KUWAIT_OFFSET_MINUTES * MS_PER_MINUTE;
 
-const TIME_PATTERN = /^(([01]?\d|2[0-3]):[0-5]\d|24:00)$/;
+const TIME_PATTERN = /^\s*(([01]?\d|2[0-3]):[0-5]\d|24:00)\s*$/;
 const UTC_OFFSET_PATTERN = /(Z|[+-]\d\d:\d\d)$/;
 // With the `u` flag, this matches only unpaired surrogates, on which encodeURIComponent throws.
 const UNPAIRED_SURROGATE_PATTERN = /[\uD800-\uDFFF]/gu;
@@ -53,11 +53,17 @@ function normalizeTimestamp(text: string): string {
   return text.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2');
 }
 
-function replaceHour24({ day, open, close }: Hours): Hours {
-  const normalizedClose = close === '24:00' ? '00:00' : close;
-  return open === '24:00'
-    ? { day: (day + 1) % 7, open: '00:00', close: normalizedClose }
-    : { day, open, close: normalizedClose };
+function normalizeTime(time: string): string {
+  return time.trim().padStart(5, '0').replace('24:00', '00:00');
+}
+
+function normalizeHours({ day, open, close }: Hours): Hours {
+  const opensNextDay = open.includes('24:00');
+  return {
+    day: opensNextDay ? (day + 1) % 7 : day,
+    open: normalizeTime(open),
+    close: normalizeTime(close),
+  };
 }
 
 export const textSchema = z
@@ -92,14 +98,13 @@ export const dateOrTimestampSchema = textSchema
   );
 export const kuwaitDateSchema = dateOrTimestampSchema.transform(toKuwaitDate).pipe(dateSchema);
 
-const timeSchema = textSchema
-  .regex(TIME_PATTERN, 'must be a time from 00:00 to 24:00')
-  .transform((time) => time.padStart(5, '0'));
+// Intervals are most of a feed's values, so each field gets one check and no transform of its own.
+const timeSchema = z.string().regex(TIME_PATTERN, 'must be a time from 00:00 to 24:00');
 
 export const hoursSchema = z
   .object({
-    day: createRangeSchema(0, 6).int('must be an integer'),
+    day: z.literal([0, 1, 2, 3, 4, 5, 6], 'must be from 0 to 6'),
     open: timeSchema,
     close: timeSchema,
   })
-  .transform(replaceHour24);
+  .transform(normalizeHours);
