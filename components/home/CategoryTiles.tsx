@@ -1,5 +1,5 @@
 import { type ReactElement, useMemo } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
@@ -9,21 +9,20 @@ import { RADII, SPACING } from '@/constants/design-tokens';
 import { getFeedIcon, KIND_ICONS } from '@/constants/icons';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { useCatalog } from '@/hooks/useCatalog';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { useLocalization } from '@/hooks/useLocalization';
 import { openResults } from '@/services/navigation';
 import { getHomeCategories } from '@/utils/home-sections';
-
-const MAX_THREE_COLUMN_FONT_SCALE = 1.3;
 
 export function CategoryTiles(): ReactElement {
   const catalogIndex = useCatalog();
   const { getName } = useLocalization();
   const tints = Object.values(useAppTheme().tints);
-  const { fontScale } = useWindowDimensions();
+  const isTextLarge = useIsTextLarge();
   const categories = useMemo(() => getHomeCategories(catalogIndex), [catalogIndex]);
 
   // Three columns would leave the last of four tiles alone in its row.
-  const hasTwoColumns = categories.length === 4 || fontScale > MAX_THREE_COLUMN_FONT_SCALE;
+  const hasTwoColumns = categories.length === 4 || isTextLarge;
   const flexBasis = hasTwoColumns ? '45%' : '30%';
 
   return (

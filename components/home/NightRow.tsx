@@ -7,6 +7,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable, type TouchableProps } from '@/components/ui/Touchable';
 import { GUTTER, OVERLAY_COLORS, RADII, SPACING } from '@/constants/design-tokens';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 
 interface NightRowProps extends Omit<TouchableProps, 'children' | 'style'> {
   icon: LucideIcon;
@@ -26,6 +27,13 @@ export function NightRow({
   ...touchableProps
 }: NightRowProps): ReactElement {
   const { disabled } = touchableProps;
+  const isTextLarge = useIsTextLarge();
+  const valueText = value !== undefined && (
+    <AppText variant="label" color={OVERLAY_COLORS.text}>
+      {value}
+    </AppText>
+  );
+
   return (
     <Touchable {...touchableProps} style={[styles.row, disabled && styles.disabled]}>
       {background}
@@ -37,12 +45,9 @@ export function NightRow({
         <AppText variant="caption" color={OVERLAY_COLORS.secondaryText}>
           {subtitle}
         </AppText>
+        {isTextLarge && valueText}
       </View>
-      {value !== undefined && (
-        <AppText variant="label" color={OVERLAY_COLORS.text} style={styles.value}>
-          {value}
-        </AppText>
-      )}
+      {!isTextLarge && valueText}
       {!disabled && <Icon source={ChevronRight} color={OVERLAY_COLORS.text} />}
     </Touchable>
   );
@@ -61,5 +66,4 @@ const styles = StyleSheet.create({
   },
   disabled: { opacity: 0.55 },
   text: { flex: 1 },
-  value: { maxWidth: '35%' },
 });

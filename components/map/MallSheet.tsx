@@ -6,12 +6,13 @@ import { StyleSheet } from 'react-native';
 import { DirectionsButton } from '@/components/place/DirectionsButton';
 import { HoursTable } from '@/components/place/HoursTable';
 import { StatusBadge } from '@/components/place/StatusBadge';
+import { AppText } from '@/components/ui/AppText';
 import { IconTile } from '@/components/ui/IconTile';
 import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import { SheetTitle } from '@/components/ui/SheetTitle';
 import { TextButton } from '@/components/ui/TextButton';
-import { AppText } from '@/components/ui/AppText';
+import { SPACING } from '@/constants/design-tokens';
 import { KIND_ICONS } from '@/constants/icons';
 import { useCatalog } from '@/hooks/useCatalog';
 import { useChosenMoment } from '@/hooks/useChosenMoment';
@@ -105,5 +106,5 @@ export function MallSheet({
 }
 
 const styles = StyleSheet.create({
-  status: { justifyContent: 'space-between', marginVertical: -8 },
+  status: { justifyContent: 'space-between', marginVertical: -SPACING.sm },
 });

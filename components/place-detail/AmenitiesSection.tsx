@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import Cigarette from 'lucide-react-native/icons/cigarette';
 import CigaretteOff from 'lucide-react-native/icons/cigarette-off';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
@@ -12,11 +12,10 @@ import { SPACING } from '@/constants/design-tokens';
 import { getFeedIcon } from '@/constants/icons';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { useCatalog } from '@/hooks/useCatalog';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { useLocalization } from '@/hooks/useLocalization';
 import type { Place } from '@/types/catalog';
 import { findByIds } from '@/utils/catalog-index';
-
-const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
 
 interface AmenitiesSectionProps {
   place: Place;
@@ -27,7 +26,7 @@ export function AmenitiesSection({ place }: AmenitiesSectionProps): ReactElement
   const { amenitiesById } = useCatalog();
   const { t, getName } = useLocalization();
   const { colors } = useAppTheme();
-  const width = useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE ? '100%' : '50%';
+  const width = useIsTextLarge() ? '100%' : '50%';
 
   const facts = [
     ...findByIds(amenitiesById, place.amenityIds).map((amenity) => ({

@@ -17,6 +17,7 @@ import { GUTTER, MIN_TOUCH_SIZE, SPACING } from '@/constants/design-tokens';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { useCatalog } from '@/hooks/useCatalog';
 import { useDistanceLabel } from '@/hooks/useDistanceLabel';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useOpenStatus } from '@/hooks/useOpenStatus';
 import { getAddress } from '@/services/catalog-text';
@@ -41,6 +42,7 @@ export function InfoCard({ listing, branch, onSelectBranch }: InfoCardProps): Re
   const { colors } = useAppTheme();
   const status = useOpenStatus(branch);
   const distance = useDistanceLabel(branch);
+  const isTextLarge = useIsTextLarge();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   const { place, branches } = listing;
@@ -71,9 +73,9 @@ export function InfoCard({ listing, branch, onSelectBranch }: InfoCardProps): Re
         />
       </Row>
       <Divider style={styles.divider} />
-      <Row style={styles.location}>
+      <Row wraps={isTextLarge} style={styles.location}>
         <Icon source={MapPin} color={colors.primary} />
-        <View style={styles.locationText}>
+        <View style={isTextLarge ? styles.fullWidthText : styles.locationText}>
           <AppText>
             {joinDetails([formatBranchName(branch, catalogIndex, localization), distance])}
           </AppText>
@@ -106,4 +108,5 @@ const styles = StyleSheet.create({
   divider: { height: 1, marginTop: SPACING.md },
   location: { minHeight: MIN_TOUCH_SIZE, marginVertical: SPACING.sm },
   locationText: { flex: 1 },
+  fullWidthText: { width: '85%' },
 });

@@ -45,7 +45,7 @@ function PlaceCardContent({ listing, chosenMoment }: ListingProps): ReactElement
           </View>
           <View style={styles.text}>
             <Row>
-              <AppText variant="subheading" numberOfLines={2} style={styles.shrinkable}>
+              <AppText variant="subheading" style={styles.shrinkable}>
                 {name}
               </AppText>
               <PriceLevel level={place.priceLevel} />

@@ -6,6 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADII, SPACING } from '@/constants/design-tokens';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { usePlaceSummary } from '@/hooks/usePlaceSummary';
 import { openPlace } from '@/services/navigation';
 import { bindNumbersToUnits, joinDetails } from '@/utils/localized-text';
@@ -33,6 +34,7 @@ function PlaceRowContent({
   ...accessibilityProps
 }: PlaceRowProps): ReactElement {
   const { place } = listing;
+  const isDistanceInDetails = useIsTextLarge() || hasSaveButton;
   const { branch, name, details, distance, status, accessibilityLabel } = usePlaceSummary(
     listing,
     chosenMoment,
@@ -51,17 +53,17 @@ function PlaceRowContent({
         <PlacePhoto url={place.photos[0]} kind={place.kind} iconSize={30} style={styles.photo} />
         <View style={styles.text}>
           <Row style={hasSaveButton && styles.besideHeart}>
-            <AppText variant="subheading" numberOfLines={2} style={styles.name}>
+            <AppText variant="subheading" style={styles.name}>
               {name}
             </AppText>
-            {distance && !hasSaveButton && (
+            {distance && !isDistanceInDetails && (
               <AppText variant="caption" isSecondary>
                 {distance}
               </AppText>
             )}
           </Row>
           <AppText variant="caption" isSecondary>
-            {bindNumbersToUnits(joinDetails([details, hasSaveButton && distance]))}
+            {bindNumbersToUnits(joinDetails([details, isDistanceInDetails && distance]))}
           </AppText>
           <Row wraps style={styles.badges}>
             <StatusBadge status={status} />

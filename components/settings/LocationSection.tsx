@@ -31,14 +31,9 @@ export function LocationSection(): ReactElement {
     );
 
   return (
-    <Section title={t('settings.location')}>
+    <Section title={t('settings.location')} subtitle={t(`location.hints.${status}`)}>
       <ListCard>
-        <ListRow
-          title={t('settings.locationAccess')}
-          description={t(`location.hints.${status}`)}
-          icon={MapPin}
-          trailing={badge}
-        />
+        <ListRow title={t('settings.locationAccess')} icon={MapPin} trailing={badge} />
         <TextButton label={t(`location.actions.${status}`)} onPress={runLocationAction} />
       </ListCard>
     </Section>
