@@ -8,9 +8,9 @@ export const LIGHT_MAP_COLORS = {
 
 export const DARK_MAP_COLORS: typeof LIGHT_MAP_COLORS = {
   water: '#14284A',
-  land: '#221A2E',
-  park: '#1C2829',
-  road: '#392E4A',
+  land: '#150F1E',
+  park: '#14201F',
+  road: '#30263F',
   label: '#B5AAC3',
 };
 

@@ -43,7 +43,8 @@ export function Handle(): ReactElement {
 
 export function PlainBackground({ style }: BottomSheetBackgroundProps): ReactElement {
   const { colors } = useAppTheme();
-  return <View style={[style, styles.background, { backgroundColor: colors.background }]} />;
+  const themeStyle = { backgroundColor: colors.background, borderColor: colors.outline };
+  return <View style={[style, styles.background, styles.outlined, themeStyle]} />;
 }
 
 export function NightBackground({ style }: BottomSheetBackgroundProps): ReactElement {
@@ -57,6 +58,8 @@ export function NightBackground({ style }: BottomSheetBackgroundProps): ReactEle
 const styles = StyleSheet.create({
   handle: { alignItems: 'center', padding: SPACING.md },
   handleBar: { width: 40, height: 4, borderRadius: 2, backgroundColor: OVERLAY_COLORS.handle },
+  // In the dark scheme, nothing else separates the sheet from the backdrop.
+  outlined: { borderWidth: 1, marginHorizontal: -1 },
   background: {
     borderTopStartRadius: RADII.sheet,
     borderTopEndRadius: RADII.sheet,

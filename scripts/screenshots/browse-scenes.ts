@@ -23,10 +23,10 @@ export const BROWSE_SCENES: Scene[] = [
   { name: 'home-returning', path: '/', hasHistory: true },
   { name: 'home-scrolled', path: '/', hasHistory: true, act: ({ scrollDown }) => scrollDown(620) },
   { name: 'home-outside', path: '/', settings: { location: 'outside' } },
-  { name: 'home-offline', path: '/', feed: 'cachedOnly' },
+  { name: 'home-offline', path: '/', cache: 'valid', feed: 'failing' },
   { name: 'loading', path: '/', feed: 'hanging' },
   { name: 'connect', path: '/', feed: 'failing' },
-  { name: 'crash', path: '/', feed: 'unusableCache' },
+  { name: 'crash', path: '/', cache: 'unusable', feed: 'failing' },
   { name: 'tonight', path: '/', act: ({ t, press }) => press(t('tonight.title')) },
   {
     name: 'tonight-late',
@@ -113,6 +113,11 @@ export const BROWSE_SCENES: Scene[] = [
       await press(t('filters.openAt'), 'radio');
       await press(t('time.pm', { time: '11:30' }), 'radio');
     },
+  },
+  {
+    name: 'filter-audience',
+    path: ({ topPlace }) => (topPlace.audiences.length > 0 ? '/results' : undefined),
+    act: ({ t, press }) => press(t('filters.groups.audience')),
   },
   {
     name: 'filter-needs',

@@ -19,8 +19,8 @@ function buildHistory({ topPlaces }: Subjects): Record<string, string> {
 }
 
 function buildCache(scene: Scene, catalog: Catalog): Record<string, string> {
-  if (scene.feed !== 'cachedOnly' && scene.feed !== 'unusableCache') return {};
-  const cachedCatalog = scene.feed === 'cachedOnly' ? catalog : ({} as Catalog);
+  if (!scene.cache) return {};
+  const cachedCatalog = scene.cache === 'valid' ? catalog : ({} as Catalog);
   return { 'zwara.preview.catalog': serializeCatalog(cachedCatalog) };
 }
 
@@ -35,6 +35,7 @@ export function buildStorageScript(
     'zwara.prefs': serializeStore({ language }),
     'zwara.preview.direction': language === 'ar' ? 'rtl' : 'ltr',
     ...(scene.hasHistory && buildHistory(subjects)),
+    ...scene.storage,
   };
   const sessionItems = {
     catalogUrl,

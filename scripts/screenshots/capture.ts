@@ -83,8 +83,7 @@ export async function captureShot(shot: Shot, environment: Environment): Promise
   const errors: string[] = [];
   page.on('pageerror', (error) => errors.push(error.message));
   page.on('console', (message) => {
-    const isExpected =
-      scene.feed === 'unusableCache' || message.location().url.includes('/catalog/');
+    const isExpected = scene.cache === 'unusable' || message.location().url.includes('/catalog/');
     if (message.type() === 'error' && !(scene.feed && isExpected)) errors.push(message.text());
   });
 

@@ -51,8 +51,10 @@ export const PLACE_SCENES: Scene[] = [
       await press(t('actions.menu'));
     },
   },
+  { name: 'place-loading', path: '/place/no-such-place', cache: 'valid', feed: 'hanging' },
   { name: 'place-not-found', path: '/place/no-such-place' },
   { name: 'place-map', path: ({ largestChain }) => `/place-map?placeId=${largestChain.id}` },
   { name: 'mall', path: getMallPath },
+  { name: 'mall-badge', path: getMallPath, act: ({ t, press }) => press(t('common.close')) },
   { name: 'mall-hours', path: getMallPath, act: ({ t, press }) => press(t('hours.all')) },
 ];

@@ -28,8 +28,10 @@ export interface Scene {
   path: string | ((subjects: Subjects) => string | undefined);
   /** Settings of the preview's stand-ins. `location` defaults to `granted`. */
   settings?: { location?: string; map?: 'none' };
-  /** `cachedOnly` and `failing` make feed requests fail, with and without a cached catalog. */
-  feed?: 'hanging' | 'failing' | 'cachedOnly' | 'unusableCache';
+  cache?: 'valid' | 'unusable';
+  feed?: 'hanging' | 'failing';
+  /** AsyncStorage's content at launch. */
+  storage?: Record<string, string>;
   hasHistory?: boolean;
   /** An ISO timestamp. */
   time?: string;

@@ -53,9 +53,27 @@ export const TAB_SCENES: Scene[] = [
       await press(t('place.showOnMap'));
     },
   },
+  {
+    name: 'map-same-spot',
+    // In the sample, the query finds only the two places that share a coordinate.
+    path: ({ catalog }) =>
+      catalog.places.some(({ id }) => id === 'warehouse-14') ? '/search' : undefined,
+    async act({ page, t, press }) {
+      await page.getByRole('searchbox').fill('outdoor shuwaikh industrial');
+      await page.keyboard.press('Enter');
+      await press(t('place.showOnMap'));
+      await press(t('map.cluster', { places: '' }));
+      await page.getByRole('heading', { name: t('map.sameSpot') }).waitFor();
+    },
+  },
   { name: 'map-unavailable', path: '/map', settings: { map: 'none' } },
   { name: 'book', path: '/book' },
-  { name: 'saved', path: '/saved', hasHistory: true, feed: 'cachedOnly' },
+  {
+    name: 'book-filter',
+    path: ({ catalog }) => (catalog.places.some(({ bookable }) => bookable) ? '/book' : undefined),
+    act: ({ t, press }) => press(t('filters.groups.cuisine')),
+  },
+  { name: 'saved', path: '/saved', hasHistory: true, cache: 'valid', feed: 'failing' },
   { name: 'saved-swiping', path: '/saved', hasHistory: true, act: dragFirstSavedRow },
   {
     name: 'saved-undo',
@@ -67,6 +85,7 @@ export const TAB_SCENES: Scene[] = [
       await context.page.getByRole('button', { name: context.t('common.undo') }).waitFor();
     },
   },
+  { name: 'saved-unreadable', path: '/saved', storage: { 'zwara.saved': '{"version":999}' } },
   { name: 'saved-empty', path: '/saved' },
   { name: 'settings', path: '/settings', hasHistory: true },
   { name: 'settings-denied', path: '/settings', settings: { location: 'denied' } },
