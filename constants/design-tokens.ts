@@ -107,11 +107,19 @@ export const FONTS = {
   semiBold: 'IBMPlexSansArabic_600SemiBold',
 } as const;
 
+// The dots of Alexandria's final ي hang below the line, where they would be clipped.
+const DESCENDER_ROOM = { paddingBottom: 6, marginBottom: -6 };
+
 export const TYPOGRAPHY = {
-  display: { fontFamily: FONTS.headingBold, fontSize: 27, lineHeight: 42 },
-  title: { fontFamily: FONTS.headingBold, fontSize: 22, lineHeight: 35 },
-  heading: { fontFamily: FONTS.headingSemiBold, fontSize: 18, lineHeight: 29 },
-  subheading: { fontFamily: FONTS.headingSemiBold, fontSize: 16, lineHeight: 26 },
+  display: { fontFamily: FONTS.headingBold, fontSize: 27, lineHeight: 42, ...DESCENDER_ROOM },
+  title: { fontFamily: FONTS.headingBold, fontSize: 22, lineHeight: 35, ...DESCENDER_ROOM },
+  heading: { fontFamily: FONTS.headingSemiBold, fontSize: 18, lineHeight: 29, ...DESCENDER_ROOM },
+  subheading: {
+    fontFamily: FONTS.headingSemiBold,
+    fontSize: 16,
+    lineHeight: 26,
+    ...DESCENDER_ROOM,
+  },
   body: { fontFamily: FONTS.regular, fontSize: 15, lineHeight: 24 },
   bodyStrong: { fontFamily: FONTS.semiBold, fontSize: 15, lineHeight: 24 },
   caption: { fontFamily: FONTS.regular, fontSize: 13, lineHeight: 21 },

@@ -7,7 +7,7 @@ import {
 import { showDialog } from '@/stores/dialog-store';
 import type { Branch, Place } from '@/types/catalog';
 import { formatPhone } from '@/utils/format-place';
-import { getPlainName, isolateLeftToRight } from '@/utils/localized-text';
+import { bindNumbersToUnits, getPlainName, isolateLeftToRight } from '@/utils/localized-text';
 import type { BranchAction, LinkAction } from '@/utils/place-actions';
 
 import { useLocalization } from './useLocalization';
@@ -18,6 +18,11 @@ interface ExternalActions {
   openLink: (action: LinkAction, url: string, phone: string | undefined) => void;
 }
 
+/** Keeps the number on one line and in order, inside a sentence of either direction. */
+function formatInlinePhone(phone: string): string {
+  return isolateLeftToRight(bindNumbersToUnits(formatPhone(phone)));
+}
+
 /** Opens other apps without waiting for them, and explains a failure in a dialog. */
 export function useExternalActions(): ExternalActions {
   const { t, language } = useLocalization();
@@ -26,7 +31,7 @@ export function useExternalActions(): ExternalActions {
     openDialer(phone).catch(() =>
       showDialog({
         title: t('actions.failures.call'),
-        body: t('actions.numberIs', { phone: isolateLeftToRight(formatPhone(phone)) }),
+        body: t('actions.numberIs', { phone: formatInlinePhone(phone) }),
       }),
     );
   }
@@ -36,7 +41,7 @@ export function useExternalActions(): ExternalActions {
     if (!phone) return showDialog({ title, body: t('actions.noApp') });
     showDialog({
       title,
-      body: t('actions.callInstead', { phone: isolateLeftToRight(formatPhone(phone)) }),
+      body: t('actions.callInstead', { phone: formatInlinePhone(phone) }),
       action: { label: t('actions.call'), onPress: () => callPhone(phone) },
     });
   }

@@ -34,7 +34,7 @@ export function GroupSheet({ group, controls, onClose }: GroupSheetProps): React
 
   return (
     <Sheet
-      height={isLong ? '75%' : undefined}
+      height={isLong ? '85%' : undefined}
       header={<SheetTitle title={t(`filters.groups.${group}`)} action={clearButton} />}
       footer={<ShowPlacesButton count={counter.matchCount} onPress={onClose} />}
       onClose={onClose}

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { bindNumbersToUnits } from '@/utils/localized-text';
+
 import { AppText } from './AppText';
 
 interface TitleBlockProps {
@@ -14,7 +16,7 @@ export function TitleBlock({ title, subtitle, variant }: TitleBlockProps): React
   return (
     <View style={styles.block}>
       <AppText variant={variant} role="heading" numberOfLines={2} maxFontSizeMultiplier={1.4}>
-        {title}
+        {bindNumbersToUnits(title)}
       </AppText>
       {subtitle !== undefined && (
         <AppText variant="caption" isSecondary>

@@ -115,7 +115,7 @@ export const CAFES_PLACES: SamplePlace[] = [
   {
     slug: 'warehouse-14',
     nameEn: 'Warehouse 14',
-    nameAr: 'مخزن ١٤',
+    nameAr: 'مخزن 14',
     aliases: ['Warehouse Fourteen', 'مخزن 14'],
     kind: 'cafe',
     descEn:

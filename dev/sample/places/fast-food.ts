@@ -107,7 +107,7 @@ export const FAST_FOOD_PLACES: SamplePlace[] = [
   {
     slug: 'slice-965',
     nameEn: 'Slice 965',
-    nameAr: 'سلايس ٩٦٥',
+    nameAr: 'سلايس 965',
     kind: 'fastfood',
     descEn:
       'Wide New York slices, reheated until they crackle. The sujuk one is the local favourite.',
