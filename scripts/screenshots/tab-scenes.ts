@@ -28,10 +28,15 @@ export const TAB_SCENES: Scene[] = [
   {
     name: 'map-preview',
     path: '/map',
-    async act({ page, t, press }) {
-      const pinName = new RegExp(`${t('common.listSeparator')}${t('kinds.restaurant')}`);
+    async act({ page, t }) {
+      const kindNames = [t('kinds.restaurant'), t('kinds.cafe'), t('kinds.fastfood')].join('|');
+      const pinName = new RegExp(`${t('common.listSeparator')}(${kindNames})`);
       const pin = page.getByRole('button', { name: pinName }).first();
-      while ((await pin.count()) === 0) await press(t('map.cluster', { places: '' }));
+      const cluster = page.getByRole('button', { name: t('map.cluster', { places: '' }) }).first();
+      // A marker can lie under a control, where a real click would not reach it.
+      for (let zoomCount = 0; zoomCount < 10 && (await pin.count()) === 0; zoomCount += 1) {
+        await cluster.dispatchEvent('click');
+      }
       await pin.dispatchEvent('click');
     },
   },
